@@ -1,0 +1,20 @@
+// These packages publish ES modules, JSX or Flow, so Babel has to transform them.
+const untranspiledPackages = [
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@date-fns',
+  'react-native[^/]*',
+  'p-limit',
+  'uuid',
+  'yocto-queue',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  roots: ['<rootDir>/test'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  transformIgnorePatterns: [
+    `node_modules/(?!(${untranspiledPackages.join('|')})/)`,
+  ],
+};

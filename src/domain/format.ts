@@ -1,0 +1,90 @@
+import {METERS_PER_UNIT} from './units';
+import type {Units} from './models';
+
+export const UNKNOWN_PACE = '--:--';
+const MINUS_SIGN = '−';
+const MAX_PACE_SECONDS = 60 * 60;
+// Keeps a value such as 0.29 * 100 = 28.999999999999996 from truncating to 28.
+const TRUNCATION_EPSILON = 1e-6;
+
+function padTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
+/** "5:07" or "1:05:07". Truncates, as a stopwatch does. */
+export function formatDuration(seconds: number): string {
+  const wholeSeconds = Math.floor(Math.max(0, seconds) + TRUNCATION_EPSILON);
+  const hours = Math.floor(wholeSeconds / 3600);
+  const minutes = Math.floor(wholeSeconds / 60) % 60;
+  const secondsText = padTwoDigits(wholeSeconds % 60);
+  return hours > 0
+    ? `${hours}:${padTwoDigits(minutes)}:${secondsText}`
+    : `${minutes}:${secondsText}`;
+}
+
+/** A split, pace or personal best: rounded to the nearest second. */
+export function formatRoundedDuration(seconds: number): string {
+  return formatDuration(Math.round(seconds));
+}
+
+/** "5.02". Truncates, so that a distance never reads as longer than it is. */
+export function formatDistance(
+  meters: number,
+  units: Units,
+  decimalCount = 2,
+): string {
+  const scale = 10 ** decimalCount;
+  // 1 cm covers the rounding of a stored distance, such as 1 mi as 1609.34 m.
+  const distance = (Math.max(0, meters) + 0.01) / METERS_PER_UNIT[units];
+  return (Math.floor(distance * scale) / scale).toFixed(decimalCount);
+}
+
+/** "5.02 km" */
+export function formatDistanceWithUnit(
+  meters: number,
+  units: Units,
+  decimalCount = 2,
+): string {
+  return `${formatDistance(meters, units, decimalCount)} ${units}`;
+}
+
+/** Time per km or mile, "5:31"; `UNKNOWN_PACE` when there is no movement. */
+export function formatPace(
+  meters: number,
+  seconds: number,
+  units: Units,
+): string {
+  const paceSeconds = Math.round((seconds / meters) * METERS_PER_UNIT[units]);
+  return paceSeconds > 0 && paceSeconds < MAX_PACE_SECONDS
+    ? formatDuration(paceSeconds)
+    : UNKNOWN_PACE;
+}
+
+/** "5:31 /km" */
+export function formatPaceWithUnit(
+  meters: number,
+  seconds: number,
+  units: Units,
+): string {
+  return `${formatPace(meters, seconds, units)} /${units}`;
+}
+
+/** A whole number with its sign: "+24", "−3", or "0". */
+export function formatSigned(value: number): string {
+  const magnitude = Math.round(Math.abs(value));
+  if (magnitude === 0) {
+    return '0';
+  }
+  return `${value > 0 ? '+' : MINUS_SIGN}${magnitude}`;
+}
+
+/** The magnitude of a time difference: "14 s" below a minute, then "1:05". */
+export function formatTimeDifference(seconds: number): string {
+  const magnitude = Math.round(Math.abs(seconds));
+  return magnitude < 60 ? `${magnitude} s` : formatDuration(magnitude);
+}
+
+/** "1 run", "3 runs" */
+export function formatCount(count: number, singularNoun: string): string {
+  return `${count} ${singularNoun}${count === 1 ? '' : 's'}`;
+}

@@ -1,0 +1,3 @@
+import type {Units} from './models';
+
+export const METERS_PER_UNIT: Record<Units, number> = {km: 1000, mi: 1609.344};

@@ -1,0 +1,87 @@
+import type {StoreApi} from 'zustand/vanilla';
+import type {
+  Character,
+  RunCheckpoint,
+  RunHeader,
+  RunRecord,
+  RunSummary,
+  Sample,
+  Settings,
+  ShadowRecord,
+  ShadowSummary,
+} from '../domain/models';
+
+export interface RepositoryState {
+  /** 'failed' when the store cannot be read; 'newerFormat' after a downgrade. */
+  status: 'loading' | 'ready' | 'failed' | 'newerFormat';
+  settings: Settings;
+  /** Newest first. Includes the runs in `unsavedRunIds`. */
+  runs: RunSummary[];
+  /** True while older summaries are still being read after launch. */
+  isLoadingRuns: boolean;
+  /** Newest first. */
+  shadows: ShadowSummary[];
+  /** Finished runs whose final write failed. They are held in memory. */
+  unsavedRunIds: string[];
+  /** The number of stored records that failed to parse and were left as is. */
+  unreadableRecordCount: number;
+}
+
+/** Appends to the checkpoint of one unfinished run. */
+export interface CheckpointWriter {
+  /**
+   * Writes `state` and the samples that are not yet stored. `samples` is the
+   * whole run. After a rejection, the next call writes what is missing.
+   */
+  writeCheckpoint(
+    state: RunCheckpoint['state'],
+    samples: readonly Sample[],
+  ): Promise<void>;
+}
+
+/**
+ * All stored data. Writes run in call order. Unless stated otherwise, a method
+ * rejects when its write fails and then leaves the state unchanged.
+ */
+export interface Repository {
+  store: StoreApi<RepositoryState>;
+  /** Reads what Home needs, and no samples. Reports failure in `status`. */
+  openStorage(): Promise<void>;
+
+  /** Applies `changes` in memory at once, also when the write then rejects. */
+  updateSettings(changes: Partial<Settings>): Promise<void>;
+
+  /** Resolves to null when the run is missing or unreadable. */
+  loadRun(runId: string): Promise<RunRecord | null>;
+  /**
+   * Commits a recorded run and its Shadow's record in one transaction, and
+   * removes its checkpoint. Never rejects: see `unsavedRunIds`.
+   */
+  commitFinishedRun(record: RunRecord): Promise<void>;
+  retryUnsavedRuns(): Promise<void>;
+  /** Resolves to the id of the stored run if this activity is already there. */
+  addImportedRun(record: RunRecord): Promise<{duplicateRunId: string | null}>;
+  renameRun(runId: string, name: string | null): Promise<void>;
+  /** Leaves the Shadow's record as it is. */
+  deleteRun(runId: string): Promise<void>;
+  /** Deletes the run and removes it from its Shadow's record. */
+  discardRun(runId: string): Promise<void>;
+
+  /** Resolves to null when the Shadow is missing or unreadable. */
+  loadShadow(shadowId: string): Promise<ShadowRecord | null>;
+  addShadow(record: ShadowRecord): Promise<void>;
+  updateShadow(
+    shadowId: string,
+    changes: {name?: string; character?: Character},
+  ): Promise<void>;
+  /** Also clears `selectedShadowId` when it names this Shadow. */
+  deleteShadow(shadowId: string): Promise<void>;
+
+  /** Continues the checkpoint if `loadCheckpoints` returned one for the run. */
+  createCheckpointWriter(header: RunHeader): CheckpointWriter;
+  /** The runs that an earlier process left unfinished, newest first. */
+  loadCheckpoints(): Promise<RunCheckpoint[]>;
+  deleteCheckpoint(runId: string): Promise<void>;
+
+  deleteAllData(): Promise<void>;
+}
