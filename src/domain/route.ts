@@ -1,0 +1,151 @@
+import {decode, encode} from '@googlemaps/polyline-codec';
+import {countPoints, simplifyRoute} from './analysis/routeSimplification';
+import {hasPosition} from './samples';
+import type {Position, Route, Sample} from './models';
+
+export const MAX_ROUTE_POINT_COUNT = 500;
+/** About the GPS jitter, so a route that fits the limit loses no real detail. */
+const MIN_TOLERANCE_METERS = 1.5;
+/** A point takes 4 to 6 characters. */
+const MAX_THUMBNAIL_POINT_COUNT = 30;
+/** Not in the polyline alphabet, which is ASCII 63 to 126. */
+const SEGMENT_SEPARATOR = ' ';
+/** The newest points of a live route are simplified in batches of this size. */
+const TAIL_POINT_COUNT = 40;
+/** A full live route is reduced to this size, so that it is seldom full. */
+const COMPACTED_POINT_COUNT = 350;
+
+export interface LiveRoute {
+  route: Route;
+  /** The `segmentIndex` of the last point; null while `route` is empty. */
+  segmentIndex: number | null;
+  /** The number of points at the end of the last segment that are unsimplified. */
+  tailPointCount: number;
+  toleranceMeters: number;
+}
+
+export const EMPTY_LIVE_ROUTE: LiveRoute = {
+  route: [],
+  segmentIndex: null,
+  tailPointCount: 0,
+  toleranceMeters: MIN_TOLERANCE_METERS,
+};
+
+function isSamePosition(
+  position: Position,
+  other: Position | undefined,
+): boolean {
+  return position.lat === other?.lat && position.lon === other.lon;
+}
+
+/** At most `MAX_ROUTE_POINT_COUNT` points; empty if no sample has a position. */
+export function createRoute(samples: readonly Sample[]): Route {
+  const route: Route = [];
+  let segment: Position[] = [];
+  let segmentIndex: number | null = null;
+  for (const sample of samples.filter(hasPosition)) {
+    if (sample.segmentIndex !== segmentIndex) {
+      segmentIndex = sample.segmentIndex;
+      segment = [];
+      route.push(segment);
+    }
+    if (!isSamePosition(sample, segment.at(-1))) {
+      segment.push({lat: sample.lat, lon: sample.lon});
+    }
+  }
+  return simplifyRoute(route, MAX_ROUTE_POINT_COUNT, MIN_TOLERANCE_METERS)
+    .route;
+}
+
+/** An outline of `route` as encoded polylines; null when it has no line. */
+export function encodeThumbnail(route: Route): string | null {
+  const outline = simplifyRoute(
+    route,
+    MAX_THUMBNAIL_POINT_COUNT,
+    MIN_TOLERANCE_METERS,
+  ).route;
+  const encodedSegments = outline
+    .filter(segment => segment.length > 1)
+    .map(segment => encode(segment.map(({lat, lon}) => [lat, lon])));
+  return encodedSegments.join(SEGMENT_SEPARATOR) || null;
+}
+
+export function decodeThumbnail(thumbnail: string): Route {
+  return thumbnail
+    .split(SEGMENT_SEPARATOR)
+    .map(segment => decode(segment).map(([lat, lon]) => ({lat, lon})));
+}
+
+function simplifyTail(liveRoute: LiveRoute): LiveRoute {
+  const {route, tailPointCount, toleranceMeters} = liveRoute;
+  const segment = route[route.length - 1];
+  const tail = segment.slice(-tailPointCount);
+  const [simplifiedTail] = simplifyRoute(
+    [tail],
+    tailPointCount,
+    toleranceMeters,
+  ).route;
+  const newSegment = segment.slice(0, -tailPointCount).concat(simplifiedTail);
+  // The last point is also the first point of the next tail.
+  return {
+    ...liveRoute,
+    route: [...route.slice(0, -1), newSegment],
+    tailPointCount: 1,
+  };
+}
+
+function compactLiveRoute(liveRoute: LiveRoute): LiveRoute {
+  const {route, toleranceMeters} = liveRoute;
+  return {
+    ...liveRoute,
+    ...simplifyRoute(route, COMPACTED_POINT_COUNT, toleranceMeters),
+    tailPointCount: 1,
+  };
+}
+
+function appendPosition(
+  liveRoute: LiveRoute,
+  position: Position,
+  segmentIndex: number,
+): LiveRoute {
+  const route = liveRoute.route.slice();
+  const isNewSegment = segmentIndex !== liveRoute.segmentIndex;
+  if (isNewSegment) {
+    route.push([position]);
+  } else {
+    route[route.length - 1] = route[route.length - 1].concat(position);
+  }
+  return {
+    route,
+    segmentIndex,
+    tailPointCount: isNewSegment ? 1 : liveRoute.tailPointCount + 1,
+    toleranceMeters: liveRoute.toleranceMeters,
+  };
+}
+
+/**
+ * Adds the position of `sample`. `MAX_ROUTE_POINT_COUNT` bounds both the size
+ * of the result and the cost. Returns `liveRoute` if the position is unchanged.
+ */
+export function extendLiveRoute(
+  liveRoute: LiveRoute,
+  sample: Sample,
+): LiveRoute {
+  if (!hasPosition(sample)) {
+    return liveRoute;
+  }
+  const {lat, lon, segmentIndex} = sample;
+  if (
+    segmentIndex === liveRoute.segmentIndex &&
+    isSamePosition(sample, liveRoute.route.at(-1)?.at(-1))
+  ) {
+    return liveRoute;
+  }
+  const extended = appendPosition(liveRoute, {lat, lon}, segmentIndex);
+  if (countPoints(extended.route) > MAX_ROUTE_POINT_COUNT) {
+    return compactLiveRoute(extended);
+  }
+  return extended.tailPointCount >= TAIL_POINT_COUNT
+    ? simplifyTail(extended)
+    : extended;
+}
