@@ -1,4 +1,4 @@
-import {UTCDate} from '@date-fns/utc';
+import {utc, UTCDate} from '@date-fns/utc';
 import {
   addDays,
   addMonths,
@@ -159,7 +159,7 @@ export function getMonthGrid(
 ): (CalendarDay | null)[][] {
   const mondays = eachWeekOfInterval(
     {start: startOfMonth(month), end: endOfMonth(month)},
-    {weekStartsOn: MONDAY},
+    {weekStartsOn: MONDAY, in: utc},
   );
   return mondays.map(monday =>
     Array.from({length: daysInWeek}, (_, dayIndex) => {
