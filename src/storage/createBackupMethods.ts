@@ -1,0 +1,148 @@
+import * as v from 'valibot';
+import type {RunRecord, Sample} from '../domain/models';
+import {
+  listRuns,
+  type StorageContext,
+  type Tables,
+} from './createStorageContext';
+import {SETTINGS_KEY} from './keys';
+import {addRace, mergeTallies, type ShadowTally} from './shadowRaces';
+import {
+  flattenSettings,
+  mergeSettings,
+  portableSettingsSchema,
+  type PortableSettings,
+} from './storedSettings';
+import {isNewer} from './timestamps';
+
+export interface ShadowBackup extends ShadowTally {
+  track: Sample[];
+}
+
+/**
+ * What backup and restore need beyond `Repository`. Each merge is one
+ * transaction and is idempotent, so an interrupted restore can be repeated.
+ */
+export interface BackupMethods {
+  /** Waits for the whole history, also while `isLoadingRuns` is true. */
+  listRecordIds(): Promise<{runIds: string[]; shadowIds: string[]}>;
+  /** Resolves to null when the Shadow is missing or unreadable. */
+  loadShadowBackup(shadowId: string): Promise<ShadowBackup | null>;
+  getPortableSettings(): PortableSettings;
+  /** Resolves to false when the stored copy was already the same or newer. */
+  mergeRun(record: RunRecord): Promise<boolean>;
+  /** Resolves to false when the stored copy was already the same or newer. */
+  mergeShadow(shadow: ShadowBackup): Promise<boolean>;
+  mergePortableSettings(settings: PortableSettings): Promise<void>;
+  /** Updates `store` with the merged records, once instead of per record. */
+  publishMergedRecords(): void;
+}
+
+export function createBackupMethods(context: StorageContext): BackupMethods {
+  const {database, enqueueAccess} = context;
+
+  async function listRecordIds(): ReturnType<BackupMethods['listRecordIds']> {
+    while (context.tables.runIndex.hasUnloadedPages()) {
+      await enqueueAccess(({runIndex}) => runIndex.loadNextPages());
+    }
+    return enqueueAccess(async tables => ({
+      runIds: listRuns(tables).map(({id}) => id),
+      shadowIds: tables.shadows.getShadows().map(({id}) => id),
+    }));
+  }
+
+  function loadShadowBackup(shadowId: string): Promise<ShadowBackup | null> {
+    return enqueueAccess(async ({shadows, unsavedRuns}) => {
+      const tally = await shadows.readTally(shadowId);
+      const track = await shadows.readTrack(shadowId);
+      if (!tally || !track) {
+        return null;
+      }
+      // The backup holds the unsaved runs, so the record must count them.
+      const unsaved = [...unsavedRuns.values()].map(({summary}) => summary);
+      return {...unsaved.reduce(addRace, tally), track};
+    });
+  }
+
+  function mergeRun(record: RunRecord): Promise<boolean> {
+    return enqueueAccess(async ({runs}) => {
+      const {id, updatedAt} = record.summary;
+      const stored = await runs.readSummary(id);
+      const isRestoredNewer = isNewer(updatedAt, stored?.updatedAt);
+      // Samples never change, so any copy can replace unreadable ones.
+      const hasSamples = (await runs.readRun(id)) !== null;
+      if (hasSamples && !isRestoredNewer) {
+        return false;
+      }
+      // `startedAt` selects the index page, so it keeps its stored value.
+      const summary =
+        stored && !isRestoredNewer
+          ? stored
+          : {
+              ...record.summary,
+              startedAt: (stored ?? record.summary).startedAt,
+            };
+      await database.runTransaction(transaction =>
+        runs.stageRun(transaction, {...record, summary}),
+      );
+      return true;
+    });
+  }
+
+  function mergeShadow(restored: ShadowBackup): Promise<boolean> {
+    return enqueueAccess(async ({shadows}) => {
+      const {id, updatedAt} = restored.summary;
+      const stored = await shadows.readTally(id);
+      const hasTrack = (await shadows.readTrack(id)) !== undefined;
+      const tally =
+        stored && !isNewer(updatedAt, stored.summary.updatedAt)
+          ? mergeTallies(stored, restored)
+          : mergeTallies(restored, stored ?? restored);
+      if (hasTrack && JSON.stringify(tally) === JSON.stringify(stored)) {
+        return false;
+      }
+      await database.runTransaction(transaction => {
+        shadows.stageTally(transaction, tally);
+        shadows.stageTrack(transaction, id, restored.track);
+      });
+      return true;
+    });
+  }
+
+  /** A Shadow that the backup had to skip cannot be selected. */
+  function omitMissingSelection(
+    {shadows}: Tables,
+    settings: PortableSettings,
+  ): PortableSettings {
+    const {selectedShadowId, ...otherValues} = settings.values;
+    const isMissing =
+      selectedShadowId &&
+      !shadows.getShadows().some(({id}) => id === selectedShadowId);
+    return isMissing ? {...settings, values: otherValues} : settings;
+  }
+
+  function mergePortableSettings(settings: PortableSettings): Promise<void> {
+    return enqueueAccess(async tables => {
+      const restored = omitMissingSelection(tables, settings);
+      await database.runTransaction(transaction =>
+        transaction.setValue(
+          SETTINGS_KEY,
+          flattenSettings(mergeSettings(tables.settings, restored)),
+        ),
+      );
+      // Computed again, because `updateSettings` may have run during the write.
+      tables.settings = mergeSettings(tables.settings, restored);
+    });
+  }
+
+  return {
+    listRecordIds,
+    loadShadowBackup,
+    getPortableSettings: () =>
+      v.parse(portableSettingsSchema, context.tables.settings),
+    mergeRun,
+    mergeShadow,
+    mergePortableSettings,
+    publishMergedRecords: () => context.publishState(),
+  };
+}
