@@ -12,10 +12,12 @@ const untranspiledPackages = [
   'yocto-queue',
 ];
 
-module.exports = {
+const unitProject = {
+  displayName: 'unit',
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
   roots: ['<rootDir>/test'],
+  testPathIgnorePatterns: ['<rootDir>/test/browser/'],
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     '<rootDir>/test/setup/mockSafeArea.ts',
@@ -25,3 +27,13 @@ module.exports = {
     `node_modules/(?!(${untranspiledPackages.join('|')})/)`,
   ],
 };
+
+// Jest runs a project's globalSetup only when one of its tests is selected.
+const browserProject = {
+  displayName: 'browser',
+  roots: ['<rootDir>/test/browser'],
+  globalSetup: '<rootDir>/test/browser/setup/startServer.ts',
+  globalTeardown: '<rootDir>/test/browser/setup/stopServer.ts',
+};
+
+module.exports = {projects: [unitProject, browserProject]};

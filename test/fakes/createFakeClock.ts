@@ -3,7 +3,7 @@ import type {Clock} from '../../src/services/types';
 export const DEFAULT_WALL_TIME_MS = Date.UTC(2026, 5, 10, 7, 0, 0);
 
 // Captured at import, so that jest.useFakeTimers() does not replace it.
-const scheduleTask = setImmediate;
+const scheduleTask = globalThis.setImmediate;
 
 interface Timer {
   dueTimeMs: number;
@@ -21,12 +21,14 @@ export interface FakeClock extends Clock {
   getPendingTimerCount(): number;
 }
 
-function waitForNextTask(): Promise<void> {
+function waitForImmediate(): Promise<void> {
   return new Promise(resolve => scheduleTask(() => resolve()));
 }
 
+/** A runtime without `setImmediate` passes its own `waitForNextTask`. */
 export function createFakeClock(
   startWallTimeMs = DEFAULT_WALL_TIME_MS,
+  waitForNextTask = waitForImmediate,
 ): FakeClock {
   const timers = new Set<Timer>();
   let monotonicTimeMs = 0;
