@@ -3,17 +3,19 @@ import {countPoints, simplifyRoute} from './analysis/routeSimplification';
 import {hasPosition} from './samples';
 import type {Position, Route, Sample} from './models';
 
-export const MAX_ROUTE_POINT_COUNT = 500;
+const MAX_ROUTE_POINT_COUNT = 500;
 /** About the GPS jitter, so a route that fits the limit loses no real detail. */
 const MIN_TOLERANCE_METERS = 1.5;
 /** A point takes 4 to 6 characters. */
 const MAX_THUMBNAIL_POINT_COUNT = 30;
 /** Not in the polyline alphabet, which is ASCII 63 to 126. */
 const SEGMENT_SEPARATOR = ' ';
+/** Lower than for a finished run: each sample copies the last segment. */
+const MAX_LIVE_POINT_COUNT = 300;
 /** The newest points of a live route are simplified in batches of this size. */
 const TAIL_POINT_COUNT = 40;
 /** A full live route is reduced to this size, so that it is seldom full. */
-const COMPACTED_POINT_COUNT = 350;
+const COMPACTED_POINT_COUNT = 200;
 
 export interface LiveRoute {
   route: Route;
@@ -110,11 +112,9 @@ function appendPosition(
 ): LiveRoute {
   const route = liveRoute.route.slice();
   const isNewSegment = segmentIndex !== liveRoute.segmentIndex;
-  if (isNewSegment) {
-    route.push([position]);
-  } else {
-    route[route.length - 1] = route[route.length - 1].concat(position);
-  }
+  const segment = isNewSegment ? [] : route[route.length - 1].slice();
+  segment.push(position);
+  route[isNewSegment ? route.length : route.length - 1] = segment;
   return {
     route,
     segmentIndex,
@@ -124,7 +124,7 @@ function appendPosition(
 }
 
 /**
- * Adds the position of `sample`. `MAX_ROUTE_POINT_COUNT` bounds both the size
+ * Adds the position of `sample`. `MAX_LIVE_POINT_COUNT` bounds both the size
  * of the result and the cost. Returns `liveRoute` if the position is unchanged.
  */
 export function extendLiveRoute(
@@ -142,7 +142,7 @@ export function extendLiveRoute(
     return liveRoute;
   }
   const extended = appendPosition(liveRoute, {lat, lon}, segmentIndex);
-  if (countPoints(extended.route) > MAX_ROUTE_POINT_COUNT) {
+  if (countPoints(extended.route) > MAX_LIVE_POINT_COUNT) {
     return compactLiveRoute(extended);
   }
   return extended.tailPointCount >= TAIL_POINT_COUNT

@@ -10,6 +10,8 @@ const CHUNK_POINT_COUNT = 500;
 const VISIBLE_TOLERANCE_FRACTION = 0.01;
 /** A gap of up to this many tolerances is not visible either. */
 const GAP_TOLERANCE_FACTOR = 3;
+/** Each segment costs 2 points, so more segments would leave few for the shape. */
+const MAX_SEGMENTS_PER_POINT = 0.2;
 /** Exceeds the grid's height in cells, so each cell has a unique key. */
 const GRID_COLUMN_STRIDE = 1024;
 
@@ -145,6 +147,28 @@ function joinSmallGaps(
   return result;
 }
 
+/** One attempt to meet `maxPointCount`, with the lossier steps only as needed. */
+function reducePolylines(
+  polylines: readonly Polyline[],
+  maxPointCount: number,
+  toleranceMeters: number,
+): Polyline[] {
+  const maxGapMeters = toleranceMeters * GAP_TOLERANCE_FACTOR;
+  const hasExcessSegments =
+    polylines.length > maxPointCount * MAX_SEGMENTS_PER_POINT;
+  const simplified = (
+    hasExcessSegments ? joinSmallGaps(polylines, maxGapMeters) : polylines
+  ).map(points => simplifyPolyline(points, toleranceMeters));
+  if (
+    countPoints(simplified) <= maxPointCount ||
+    toleranceMeters < getExtentMeters(simplified) * VISIBLE_TOLERANCE_FRACTION
+  ) {
+    return simplified;
+  }
+  const distinctLines = removeRetracedEdges(simplified, toleranceMeters);
+  return joinSmallGaps(distinctLines, maxGapMeters);
+}
+
 /**
  * Simplifies `route` at `minToleranceMeters`, then raises the tolerance until
  * at most `maxPointCount` (2 or more) points remain. No segment may be empty.
@@ -158,21 +182,14 @@ export function simplifyRoute(
   if (route.length === 0) {
     return {route, toleranceMeters};
   }
-  let polylines = projectRoute(route).map(points =>
-    simplifyPolyline(points, toleranceMeters),
+  let polylines = reducePolylines(
+    projectRoute(route),
+    maxPointCount,
+    toleranceMeters,
   );
-  const visibleMeters = getExtentMeters(polylines) * VISIBLE_TOLERANCE_FRACTION;
   while (countPoints(polylines) > maxPointCount) {
     toleranceMeters *= TOLERANCE_GROWTH_FACTOR;
-    if (toleranceMeters > visibleMeters) {
-      polylines = joinSmallGaps(
-        removeRetracedEdges(polylines, toleranceMeters),
-        toleranceMeters * GAP_TOLERANCE_FACTOR,
-      );
-    }
-    polylines = polylines.map(points =>
-      simplifyPolyline(points, toleranceMeters),
-    );
+    polylines = reducePolylines(polylines, maxPointCount, toleranceMeters);
   }
   return {
     route: polylines.map(points => points.map(point => point.position)),
