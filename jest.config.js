@@ -5,9 +5,11 @@ const untranspiledPackages = [
   '@date-fns',
   '@exodus',
   'encoding-sniffer',
+  'entities',
   'fit-file-parser',
   'react-native[^/]*',
   'p-limit',
+  'saxen',
   'uuid',
   'yocto-queue',
 ];
