@@ -1,0 +1,74 @@
+import {
+  getInstantSpeed,
+  getSmoothedSpeed,
+  isAboveResumeSpeed,
+  isBelowStopSpeed,
+} from './speed';
+import type {TimedFix} from './fixFilter';
+
+const AUTO_PAUSE_MS = 10_000;
+const MAX_STOP_MS = 2 * AUTO_PAUSE_MS;
+
+/** A stop that has not yet been classified as moving time or as a pause. */
+export interface Stop {
+  startTimeMs: number;
+  /** The time spent below the stop speed since `startTimeMs`. */
+  slowMs: number;
+}
+
+export type StopUpdate =
+  {verdict: 'moving'} | {verdict: 'pause'} | {verdict: 'pending'; stop: Stop};
+
+/** Uses the instant speed too, because the smoothed speed lags by seconds. */
+export function detectStop(recentFixes: readonly TimedFix[]): Stop | null {
+  const isSlow =
+    isBelowStopSpeed(getInstantSpeed(recentFixes)) ||
+    isBelowStopSpeed(getSmoothedSpeed(recentFixes));
+  const {timeMs} = recentFixes[recentFixes.length - 1];
+  return isSlow ? {startTimeMs: timeMs, slowMs: 0} : null;
+}
+
+/** `recentFixes` ends with a new fix and the one before it, both in the stop. */
+export function classifyStop(
+  stop: Stop,
+  recentFixes: readonly TimedFix[],
+): StopUpdate {
+  const [previousFix, fix] = recentFixes.slice(-2);
+  const speed = getSmoothedSpeed(
+    recentFixes.filter(({timeMs}) => timeMs >= stop.startTimeMs),
+  );
+  const elapsedMs = fix.timeMs - stop.startTimeMs;
+  const slowMs =
+    stop.slowMs +
+    (isBelowStopSpeed(speed) ? fix.timeMs - previousFix.timeMs : 0);
+
+  // A standing receiver often reports 0.5–1.0 m/s for a moment, so such speeds
+  // end the stop only when they make up most of it.
+  if (isAboveResumeSpeed(speed) || slowMs < elapsedMs / 2) {
+    return {verdict: 'moving'};
+  }
+  // The smoothed speed is still low in the first second after a restart.
+  const isStanding = isBelowStopSpeed(getInstantSpeed(recentFixes));
+  if (slowMs >= AUTO_PAUSE_MS && (isStanding || elapsedMs >= MAX_STOP_MS)) {
+    return {verdict: 'pause'};
+  }
+  return {verdict: 'pending', stop: {...stop, slowMs}};
+}
+
+/**
+ * Null while the runner has not restarted. Otherwise the fixes from the last
+ * one before the restart, so that the lag of the smoothed speed costs neither
+ * time nor distance.
+ */
+export function findRestartFixes(
+  recentFixes: readonly TimedFix[],
+): TimedFix[] | null {
+  if (!isAboveResumeSpeed(getSmoothedSpeed(recentFixes))) {
+    return null;
+  }
+  let index = recentFixes.length - 1;
+  while (index > 0 && isAboveResumeSpeed(getInstantSpeed(recentFixes, index))) {
+    index -= 1;
+  }
+  return recentFixes.slice(index);
+}

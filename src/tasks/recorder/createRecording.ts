@@ -1,0 +1,177 @@
+import {createRunState} from '../../domain/run/createRunState';
+import {getRunStatus} from '../../domain/run/getRunStatus';
+import {stepRun} from '../../domain/run/stepRun';
+import {hasPosition} from '../../domain/samples';
+import {getPositionAtMeters} from '../../domain/track';
+import {createFinishedRecord} from './createFinishedRecord';
+import {createRunLog} from './createRunLog';
+import {playCues} from './playCues';
+import {readClock} from './readClock';
+import type {
+  Route,
+  RunCheckpoint,
+  RunPlan,
+  RunRecord,
+  RunResult,
+  ShadowRecord,
+} from '../../domain/models';
+import type {RunAction, RunEffect} from '../../domain/run/types';
+import type {Unsubscribe} from '../../services/types';
+import type {ActiveRun} from '../types';
+import type {LockScreen} from './createLockScreen';
+import type {RunLog} from './createRunLog';
+import type {RecorderDependencies} from './types';
+
+const TICK_MS = 1000;
+const EMPTY_ROUTE: Route = [];
+
+export interface RecordingOptions {
+  plan: RunPlan;
+  shadow: ShadowRecord | null;
+  /** The run to continue; null for a new run. */
+  checkpoint: RunCheckpoint | null;
+  lockScreen: LockScreen;
+  onChange(): void;
+  /** `record` is null when the run ended before its first accepted fix. */
+  onFinish(record: RunRecord | null): void;
+}
+
+/** One run from the end of its countdown: feeds `stepRun`, applies its effects. */
+export interface Recording {
+  applyAction(action: RunAction): void;
+  getActiveRun(): ActiveRun;
+  writeCheckpoint(): void;
+  stopTicks(): void;
+}
+
+/** A one-time announcement. It is saved at once, so that recovery skips it. */
+function isMilestone(effect: RunEffect): boolean {
+  return (
+    effect.kind === 'split' ||
+    (effect.kind === 'voice' && effect.trigger === 'halfway')
+  );
+}
+
+/** Ticks begin with the first action. */
+export function createRecording(
+  dependencies: RecorderDependencies,
+  options: RecordingOptions,
+): Recording {
+  const {services, repository} = dependencies;
+  const {clock} = services;
+  const {plan, shadow, checkpoint, lockScreen, onChange} = options;
+  const runId = checkpoint?.header.id ?? services.createId();
+  let state = createRunState(
+    {plan, shadowTrack: shadow && shadow.track},
+    readClock(clock),
+    checkpoint?.samples.at(-1),
+  );
+  let status = getRunStatus(state);
+  let log: RunLog | null =
+    checkpoint &&
+    createRunLog(repository, checkpoint.header, checkpoint.samples);
+  let cancelTick: Unsubscribe | null = null;
+
+  function createNewLog(): RunLog {
+    const wallTimeMs = clock.getWallTimeMs();
+    const header = {
+      ...plan,
+      id: runId,
+      startedAt: new Date(wallTimeMs).toISOString(),
+      utcOffsetMinutes: clock.getUtcOffsetMinutes(wallTimeMs),
+    };
+    return createRunLog(repository, header, []);
+  }
+
+  function writeCheckpoint(): void {
+    const isPaused = state.mode === 'paused' || state.mode === 'autoPaused';
+    if (state.mode !== 'finished') {
+      log?.writeCheckpoint(isPaused ? 'paused' : 'recording').then(onChange);
+    }
+  }
+
+  function stopTicks(): void {
+    cancelTick?.();
+  }
+
+  /** Ticks fall on whole seconds of moving time, so the display steps evenly. */
+  function scheduleTick(): void {
+    const elapsedMs =
+      state.mode === 'running'
+        ? Math.round(status.movingSeconds * 1000) % TICK_MS
+        : 0;
+    cancelTick = clock.startTimer(TICK_MS - elapsedMs, () =>
+      applyAction({kind: 'tick'}),
+    );
+  }
+
+  function createRecord(result: RunResult | null): RunRecord | null {
+    if (!log || !result) {
+      return null;
+    }
+    const {header, samples} = log;
+    const wallTimeMs = clock.getWallTimeMs();
+    return createFinishedRecord({header, result, samples, shadow, wallTimeMs});
+  }
+
+  function applyAction(action: RunAction): void {
+    if (state.mode === 'finished') {
+      return;
+    }
+    stopTicks();
+    const previousPhase = status.phase;
+    const step = stepRun(state, {...action, ...readClock(clock)});
+    const {effects} = step;
+    state = step.state;
+
+    for (const effect of effects) {
+      if (effect.kind === 'sample') {
+        log ??= createNewLog();
+        log.appendSample(effect.sample);
+      }
+    }
+    playCues(dependencies, effects, {
+      character: shadow && shadow.summary.character,
+      samples: log?.samples ?? [],
+    });
+
+    const finish = effects.find(effect => effect.kind === 'finish');
+    if (finish) {
+      options.onFinish(createRecord(finish.result));
+      return;
+    }
+
+    status = getRunStatus(state);
+    if (
+      status.phase !== previousPhase ||
+      log?.isCheckpointDue() ||
+      effects.some(isMilestone)
+    ) {
+      writeCheckpoint();
+    }
+    lockScreen.updateLockScreen(status);
+    scheduleTick();
+    onChange();
+  }
+
+  function getActiveRun(): ActiveRun {
+    const samples = log?.samples ?? [];
+    const lastSample = samples.at(-1);
+    return {
+      runId,
+      plan,
+      shadow: shadow && shadow.summary,
+      status,
+      route: log?.getRoute() ?? EMPTY_ROUTE,
+      runnerPosition:
+        lastSample && hasPosition(lastSample)
+          ? {lat: lastSample.lat, lon: lastSample.lon}
+          : null,
+      shadowPosition:
+        status.race && getPositionAtMeters(samples, status.race.shadowMeters),
+      hasWriteFailed: log?.hasWriteFailed() ?? false,
+    };
+  }
+
+  return {applyAction, getActiveRun, writeCheckpoint, stopTicks};
+}

@@ -1,0 +1,24 @@
+import type {Clock, Unsubscribe} from '../../services/types';
+
+const COUNTDOWN_SECONDS = 3;
+
+/** Calls `onSecond` with 3 at once, then with 2 and 1. The result cancels it. */
+export function startCountdown(
+  clock: Clock,
+  onSecond: (remainingSeconds: number) => void,
+  onEnd: () => void,
+): Unsubscribe {
+  let cancelTimer: Unsubscribe;
+
+  function countDown(remainingSeconds: number): void {
+    if (remainingSeconds === 0) {
+      onEnd();
+      return;
+    }
+    cancelTimer = clock.startTimer(1000, () => countDown(remainingSeconds - 1));
+    onSecond(remainingSeconds);
+  }
+
+  countDown(COUNTDOWN_SECONDS);
+  return () => cancelTimer();
+}
