@@ -17,7 +17,7 @@ const LINE_TEXTS: Record<Character, Record<VoiceTrigger, string[]>> = {
     start: [
       'Here we go. Stand tall and find your pace.',
       'Time to work. Show me what you have learned.',
-      'Start smooth. I will be right behind you.',
+      "Settle into your stride. I'll be right behind you.",
     ],
     near30: [
       'I am closing in. Pick up the pace.',
@@ -30,20 +30,20 @@ const LINE_TEXTS: Record<Character, Record<VoiceTrigger, string[]>> = {
       'Do not let me pass. Go!',
     ],
     ahead100: [
-      'That is a strong lead. Hold your form.',
+      "Good. You're a long way ahead of me.",
       'You are well clear of me. Keep it under control.',
     ],
     halfway: [
       'Halfway. Relax your shoulders and keep working.',
-      'Half the job is done. Now finish strong.',
+      "You're halfway there. Finish what you started.",
     ],
     win: [
       'You win. That is what training is for.',
-      'You held me off. Excellent work.',
+      'That is how you race. Very well done.',
       'Good race. Now walk it off and get some water.',
     ],
     loss: [
-      'I got past you. Rest up, and we go again.',
+      'I caught you this time. Get some rest.',
       'This one is mine. Learn from it.',
       'I win today. The work still counts.',
     ],
@@ -51,71 +51,71 @@ const LINE_TEXTS: Record<Character, Record<VoiceTrigger, string[]>> = {
   friend: {
     start: [
       'Here we go! I love running with you.',
-      'You go first. I will try to keep up!',
-      'So good to see you. Have a great run!',
+      'After you! I will try my best to keep up.',
+      'There you are! This is going to be great.',
     ],
     near30: [
-      'I am getting closer. You can do this!',
+      "I'm getting closer. I believe in you!",
       'I can see you up there. Keep going!',
-      'Just so you know, I am catching up!',
+      "Just so you know, I'm catching up!",
     ],
     near10: [
-      'I am right behind you! Go, go, go!',
+      "I'm right behind you! Go, go, go!",
       'Please do not let me catch you!',
       'Come on, just a little faster!',
     ],
     ahead100: [
-      'Look at you go! I can hardly see you.',
+      'You are so fast! I can hardly see you.',
       'You are so far ahead. This is amazing!',
     ],
     halfway: [
       'Halfway there, and you are doing great!',
-      'We are halfway already. Keep it up!',
+      "That's halfway already. What a great day!",
     ],
     win: [
       'You did it! I am so proud of you.',
-      'You won! I knew you could do it.',
-      'What a run! I have never been so happy to lose.',
+      'You won! I never had any doubt.',
+      'Well done! I have never been so happy to lose.',
     ],
     loss: [
       'Sorry, I got you! Next time is yours.',
-      'I won this one, but I am still proud of you.',
+      'I got ahead, but thank you for the race!',
       'I caught you! Can we do this again soon?',
     ],
   },
   rival: {
     start: [
       'Go on, then. I enjoy a good chase.',
-      'You think you are faster than me? Prove it.',
-      'Enjoy the lead. It will not last.',
+      'You really think you can beat me?',
+      'Go ahead. I will catch you soon enough.',
     ],
     near30: [
       'Getting tired? I am just getting started.',
-      'I can see you. And I am getting closer.',
+      "Don't look back. I'm getting closer.",
       'Is that really the best you can do?',
     ],
     near10: [
       'I can hear you breathing.',
-      'Move over. I am coming through.',
-      'A few more steps and you are mine.',
+      "Move over. I'm coming through.",
+      "I'm right on your heels.",
     ],
     ahead100: [
       'Nice lead. You will pay for it later.',
       'Fine, run away. This is not over.',
     ],
     halfway: [
-      'Only halfway. This is where you slow down.',
-      'Halfway. And I still feel fresh.',
+      'Only halfway. This is where you fall apart.',
+      "We're halfway, and I still feel fresh.",
     ],
     win: [
       'You got lucky. I want another race.',
-      'Fine. You win. Do not get used to it.',
+      "I can't believe I lost to you.",
       'You beat me. It will not happen again.',
     ],
     loss: [
-      'Got you. Better luck next time.',
-      'Too slow. I win this one.',
-      'Too easy. Come back when you are ready.',
+      'I told you I would catch you.',
+      'You never had a chance.',
+      "Too easy. Come back when you're faster.",
     ],
   },
   calm: {
@@ -126,7 +126,7 @@ const LINE_TEXTS: Record<Character, Record<VoiceTrigger, string[]>> = {
     ],
     near30: [
       'I am getting closer. Stay with your breath.',
-      'I am not far behind. A little faster now.',
+      'I am not far behind. Stay steady.',
       'The space between us is getting smaller.',
     ],
     near10: [
@@ -143,12 +143,12 @@ const LINE_TEXTS: Record<Character, Record<VoiceTrigger, string[]>> = {
       'Half of the way is behind you now.',
     ],
     win: [
-      'You stayed ahead. Take a moment to enjoy it.',
-      'The race is yours. Well done.',
-      'You have won. Let your heart slow down.',
+      'You finished first. Enjoy this moment.',
+      'This race belongs to you. Well done.',
+      'You have won. Now it is time to rest.',
     ],
     loss: [
-      'I have passed you. There will be other days.',
+      'I have gone ahead. There will be other days.',
       'The race is over. Be kind to yourself.',
       'Today was mine. Tomorrow is a new day.',
     ],

@@ -39,17 +39,17 @@ export function createAudioQueue(
   let latestSignal: {beepCount: BeepCount; startedAtMs: number} | null = null;
   const idleCallbacks: (() => void)[] = [];
   const nextLineIndexes = new Map<string, number>();
+  // Varies per launch; otherwise each day's race would open with the same line.
+  const firstLineIndex = Math.floor(clock.getWallTimeMs());
 
-  /** Rotates through the lines. The clock varies the first one per launch. */
+  /** Rotates through the lines, so that none plays twice in succession. */
   function selectVoiceFile(
     character: Character,
     trigger: VoiceTrigger,
   ): string {
     const lines = getVoiceLines(character, trigger);
     const key = `${character}/${trigger}`;
-    const index =
-      (nextLineIndexes.get(key) ?? Math.floor(clock.getWallTimeMs())) %
-      lines.length;
+    const index = (nextLineIndexes.get(key) ?? firstLineIndex) % lines.length;
     nextLineIndexes.set(key, index + 1);
     return lines[index].file;
   }

@@ -1,5 +1,7 @@
 import pLimit from 'p-limit';
 import {createStore} from 'zustand/vanilla';
+import {MAX_ACCURACY_METERS} from '../domain/run/fixFilter';
+import {WEAK_GPS_MS} from '../domain/run/getRunStatus';
 import type {Fix} from '../domain/models';
 import type {
   LocationAccess,
@@ -8,9 +10,6 @@ import type {
   Unsubscribe,
 } from '../services/types';
 import type {LocationMonitor, LocationState} from './types';
-
-const MAX_ACCURACY_METERS = 30;
-const MAX_FIX_AGE_MS = 15_000;
 
 function isPreciseAccess(access: LocationAccess | null): boolean {
   return access === 'whileUsing' || access === 'always';
@@ -58,12 +57,12 @@ export function createLocationMonitor({
 
   function updateGpsSignal(fix: Fix): void {
     // Core Location may deliver a cached fix of any age when a watch starts.
-    const isStale = clock.getWallTimeMs() - fix.timestamp > MAX_FIX_AGE_MS;
+    const isStale = clock.getWallTimeMs() - fix.timestamp > WEAK_GPS_MS;
     if (isStale || fix.accuracy < 0) {
       return;
     }
     cancelSignalTimeout?.();
-    cancelSignalTimeout = clock.startTimer(MAX_FIX_AGE_MS, resetGpsSignal);
+    cancelSignalTimeout = clock.startTimer(WEAK_GPS_MS, resetGpsSignal);
     const isAccurate = fix.accuracy <= MAX_ACCURACY_METERS;
     setStateIfChanged('gpsSignal', isAccurate ? 'ready' : 'weak');
   }
