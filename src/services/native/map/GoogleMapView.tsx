@@ -1,0 +1,71 @@
+import {useSyncExternalStore, type ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import MapView, {
+  Marker,
+  Polyline,
+  PROVIDER_GOOGLE,
+  type LatLng,
+} from 'react-native-maps';
+import type {Position} from '../../../domain/models';
+import {useTheme} from '../../../theme/useTheme';
+import type {MapViewProps} from '../../types';
+import {appLifecycle} from '../appLifecycle';
+import {createMapStyle} from './createMapStyle';
+import {getRegion} from './getRegion';
+import {MarkerDot} from './MarkerDot';
+
+const CENTER_ANCHOR = {x: 0.5, y: 0.5};
+
+function convertPosition({lat, lon}: Position): LatLng {
+  return {latitude: lat, longitude: lon};
+}
+
+export function GoogleMapView({route, markers}: MapViewProps): ReactNode {
+  const theme = useTheme();
+  const isInForeground = useSyncExternalStore(
+    appLifecycle.subscribe,
+    appLifecycle.isInForeground,
+  );
+  const positions = [...route.flat(), ...markers.map(({position}) => position)];
+
+  // Unmounting in the background stops tile requests and frees the map's
+  // memory, which makes iOS less likely to terminate the app during a run.
+  if (!isInForeground || positions.length === 0) {
+    return null;
+  }
+
+  return (
+    <MapView
+      provider={PROVIDER_GOOGLE}
+      region={getRegion(positions)}
+      customMapStyle={createMapStyle(theme)}
+      userInterfaceStyle={theme.isDark ? 'dark' : 'light'}
+      scrollEnabled={false}
+      zoomEnabled={false}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      style={styles.map}>
+      {route.map((segment, segmentIndex) => (
+        <Polyline
+          key={segmentIndex}
+          coordinates={segment.map(convertPosition)}
+          strokeColor={theme.colors.runner}
+          strokeWidth={4}
+        />
+      ))}
+      {markers.map(({kind, position}, markerIndex) => (
+        <Marker
+          key={kind}
+          coordinate={convertPosition(position)}
+          anchor={CENTER_ANCHOR}
+          zIndex={markerIndex + 1}>
+          <MarkerDot kind={kind} />
+        </Marker>
+      ))}
+    </MapView>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: {position: 'absolute', inset: 0, pointerEvents: 'none'},
+});

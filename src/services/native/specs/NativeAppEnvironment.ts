@@ -1,0 +1,10 @@
+import {TurboModuleRegistry, type TurboModule} from 'react-native';
+
+export interface Spec extends TurboModule {
+  /** Monotonic milliseconds that include the time that the device sleeps. */
+  getContinuousTimeMs(): number;
+  hasGoogleMapsApiKey(): boolean;
+}
+
+export const NativeAppEnvironment =
+  TurboModuleRegistry.getEnforcing<Spec>('AppEnvironment');
