@@ -1,0 +1,62 @@
+// Checks the iOS project without Xcode. It compiles no Swift or Objective-C++.
+import {AssertionError} from 'node:assert';
+import {mkdtempSync, rmSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import path from 'node:path';
+import {inspect} from 'node:util';
+import {checkHermesBytecode, checkReleaseBundle} from './ios/checkBundle';
+import {
+  checkAutolinking,
+  checkCodegen,
+  checkPatches,
+} from './ios/checkNativeModules';
+import {
+  checkAppPlist,
+  checkFonts,
+  checkPrivacyManifest,
+  checkWidgetPlist,
+} from './ios/checkPlists';
+import {
+  checkAppIcon,
+  checkBuildSettings,
+  checkFileReferences,
+  checkTargetSources,
+  checkWidgetEmbedding,
+} from './ios/checkXcodeProject';
+
+/** In execution order. A check throws when it fails. */
+const CHECKS: Record<string, (outputDirectory: string) => void> = {
+  'App Info.plist': checkAppPlist,
+  'Widget Info.plist': checkWidgetPlist,
+  'Privacy manifest': checkPrivacyManifest,
+  Fonts: checkFonts,
+  'App icon': checkAppIcon,
+  'File references': checkFileReferences,
+  'Target sources': checkTargetSources,
+  'Widget embedding': checkWidgetEmbedding,
+  'Build settings': checkBuildSettings,
+  Patches: checkPatches,
+  Autolinking: checkAutolinking,
+  Codegen: checkCodegen,
+  'Release bundle': checkReleaseBundle,
+  'Hermes bytecode': checkHermesBytecode,
+};
+
+function formatError(error: unknown): string {
+  if (error instanceof AssertionError && error.operator !== '==') {
+    return `${error.message}\nActual: ${inspect(error.actual)}`;
+  }
+  return error instanceof Error ? error.message : inspect(error);
+}
+
+const outputDirectory = mkdtempSync(path.join(tmpdir(), 'yesterpace-ios-'));
+for (const [name, runCheck] of Object.entries(CHECKS)) {
+  try {
+    runCheck(outputDirectory);
+    console.log(`pass  ${name}`);
+  } catch (error) {
+    console.error(`FAIL  ${name}\n${formatError(error)}\n`);
+    process.exitCode = 1;
+  }
+}
+rmSync(outputDirectory, {recursive: true});
