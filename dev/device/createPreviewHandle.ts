@@ -120,8 +120,8 @@ export function createPreviewHandle(
       device.queuedFiles.push(...files);
     },
     async getOutputs() {
-      const {progressPayload, audioLog} = outputs.getState();
-      return {wallTimeMs: getWallTimeMs(), progressPayload, audioLog};
+      const {wallTimeMs, progressPayload, audioLog} = outputs.getState();
+      return {wallTimeMs, progressPayload, audioLog};
     },
   };
 }

@@ -10,8 +10,6 @@ import {createSimulatedLocation} from '../services/createSimulatedLocation';
 import type {SimulatedRunner} from '../simulation/createSimulatedRunner';
 import type {DeviceStores, QueuedFile} from './types';
 
-const STATUS_INTERVAL_MS = 1000;
-
 export interface Device extends DeviceStores {
   keyValueStore: KeyValueStore;
   runner: SimulatedRunner;
@@ -39,13 +37,8 @@ export function startAppProcess(
     controls,
     signal,
     waitForPendingIo: storage.waitUntilIdle,
+    onAdvance: timeMs => outputs.setState({wallTimeMs: timeMs}),
   });
-
-  function publishWallTime(): void {
-    outputs.setState({wallTimeMs: clock.getWallTimeMs()});
-    clock.startTimer(STATUS_INTERVAL_MS, publishWallTime);
-  }
-  publishWallTime();
 
   const services: Services = {
     clock,

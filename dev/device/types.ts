@@ -40,7 +40,6 @@ export interface SystemAlert {
 
 /** What the device shows and plays outside the app's own views. */
 export interface Outputs {
-  /** Updated once per simulated second. */
   wallTimeMs: number;
   progressPayload: ProgressPayload | null;
   /** Oldest first. */

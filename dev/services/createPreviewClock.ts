@@ -6,7 +6,7 @@ import {createFakeClock} from '../../test/fakes/createFakeClock';
 import type {Controls} from '../device/types';
 import {waitForNextTask} from './waitForNextTask';
 
-const STEP_INTERVAL_MS = 25;
+const STEP_INTERVAL_MS = 50;
 // When rendering cannot keep up with `timeScale`, time slows instead of lagging.
 const MAX_STEP_MS = 5000;
 
@@ -20,6 +20,7 @@ interface PreviewClockOptions {
   signal: AbortSignal;
   /** Awaited between timers, so that results do not depend on I/O speed. */
   waitForPendingIo(): Promise<void>;
+  onAdvance(wallTimeMs: number): void;
 }
 
 /** A fake clock that follows real time, multiplied by `timeScale`. */
@@ -28,6 +29,7 @@ export function createPreviewClock({
   controls,
   signal,
   waitForPendingIo,
+  onAdvance,
 }: PreviewClockOptions): PreviewClock {
   const clock = createFakeClock(wallTimeMs, async () => {
     await waitForNextTask();
@@ -35,8 +37,11 @@ export function createPreviewClock({
   });
   const runExclusively = pLimit(1);
 
-  function advanceTime(durationMs: number): Promise<void> {
-    return runExclusively(clock.advanceTime, durationMs);
+  async function advanceTime(durationMs: number): Promise<void> {
+    await runExclusively(clock.advanceTime, durationMs);
+    if (!signal.aborted) {
+      onAdvance(clock.getWallTimeMs());
+    }
   }
 
   async function followRealTime(): Promise<void> {
