@@ -65,6 +65,17 @@ export function createAxisNoise(
   };
 }
 
+/** One step of a first-order Gauss–Markov process. */
+function advanceGaussMarkov(
+  value: number,
+  sigma: number,
+  secondsOverTau: number,
+  random: Random,
+): number {
+  const decay = Math.exp(-secondsOverTau);
+  return value * decay + random.nextGaussian(sigma * Math.sqrt(1 - decay ** 2));
+}
+
 /** `seconds` must be greater than 0. */
 export function advanceAxisNoise(
   noise: AxisNoise,
@@ -72,21 +83,11 @@ export function advanceAxisNoise(
   profile: NoiseProfile,
   random: Random,
 ): AxisNoise {
-  function advanceGaussMarkov(
-    value: number,
-    sigma: number,
-    tauSeconds: number,
-  ): number {
-    const decay = Math.exp(-seconds / tauSeconds);
-    return (
-      value * decay + random.nextGaussian(sigma * Math.sqrt(1 - decay * decay))
-    );
-  }
-
   const positionMeters = advanceGaussMarkov(
     noise.positionMeters,
     profile.positionSigmaMeters,
-    profile.positionTauSeconds,
+    seconds / profile.positionTauSeconds,
+    random,
   );
   const filterDecay = Math.exp(-seconds / profile.lowPassSeconds);
   return {
@@ -97,7 +98,8 @@ export function advanceAxisNoise(
     velocityMetersPerSecond: advanceGaussMarkov(
       noise.velocityMetersPerSecond,
       profile.speedSigmaMetersPerSecond,
-      SPEED_TAU_SECONDS,
+      seconds / SPEED_TAU_SECONDS,
+      random,
     ),
   };
 }

@@ -51,7 +51,7 @@ function isReachable(from: TimedFix, to: TimedFix): boolean {
 
 function createTimedFix(fix: Fix, clock: RunClock): TimedFix {
   return {
-    timeMs: getRunTimeMs(clock, fix.timestamp),
+    timeMs: getRunTimeMs(fix.timestamp, clock.jumpMs),
     lat: fix.latitude,
     lon: fix.longitude,
     accuracy: fix.accuracy,

@@ -18,7 +18,7 @@ export interface RunClock {
 
 export function createRunClock(reading: ClockReading): RunClock {
   return {
-    nowMs: Math.round(reading.wallTimeMs),
+    nowMs: getRunTimeMs(reading.wallTimeMs, 0),
     initialOffsetMs: reading.wallTimeMs - reading.monotonicTimeMs,
     jumpMs: 0,
   };
@@ -31,12 +31,15 @@ export function advanceRunClock(
   const measuredJumpMs =
     reading.wallTimeMs - reading.monotonicTimeMs - clock.initialOffsetMs;
   const hasJumped = Math.abs(measuredJumpMs - clock.jumpMs) > MIN_CLOCK_JUMP_MS;
-  const adjustedClock = hasJumped ? {...clock, jumpMs: measuredJumpMs} : clock;
-  const readingMs = getRunTimeMs(adjustedClock, reading.wallTimeMs);
-  return {...adjustedClock, nowMs: Math.max(clock.nowMs, readingMs)};
+  const jumpMs = hasJumped ? measuredJumpMs : clock.jumpMs;
+  return {
+    nowMs: Math.max(clock.nowMs, getRunTimeMs(reading.wallTimeMs, jumpMs)),
+    initialOffsetMs: clock.initialOffsetMs,
+    jumpMs,
+  };
 }
 
 /** Whole milliseconds, so that differences of run times are exact. */
-export function getRunTimeMs(clock: RunClock, wallTimeMs: number): number {
-  return Math.round(wallTimeMs - clock.jumpMs);
+export function getRunTimeMs(wallTimeMs: number, jumpMs: number): number {
+  return Math.round(wallTimeMs - jumpMs);
 }

@@ -8,6 +8,11 @@ import type {TimedFix} from './fixFilter';
 
 const AUTO_PAUSE_MS = 10_000;
 const MAX_STOP_MS = 2 * AUTO_PAUSE_MS;
+/**
+ * A standing receiver often reports 0.5–1.0 m/s for a few seconds. Such speeds
+ * end a stop only once they have lasted this much longer than its slow part.
+ */
+const SLOW_WALK_MARGIN_MS = 5000;
 
 /** A stop that has not yet been classified as moving time or as a pause. */
 export interface Stop {
@@ -42,9 +47,8 @@ export function classifyStop(
     stop.slowMs +
     (isBelowStopSpeed(speed) ? fix.timeMs - previousFix.timeMs : 0);
 
-  // A standing receiver often reports 0.5–1.0 m/s for a moment, so such speeds
-  // end the stop only when they make up most of it.
-  if (isAboveResumeSpeed(speed) || slowMs < elapsedMs / 2) {
+  const excessMovingMs = elapsedMs - slowMs - slowMs;
+  if (isAboveResumeSpeed(speed) || excessMovingMs >= SLOW_WALK_MARGIN_MS) {
     return {verdict: 'moving'};
   }
   // The smoothed speed is still low in the first second after a restart.

@@ -63,15 +63,13 @@ export function updateVoice(
   input: VoiceInput,
   nowMs: number,
 ): {voice: VoiceState; dueTrigger: VoiceTrigger | null} {
-  function isArmed(rule: TriggerRule): boolean {
-    return voice.armedTriggers.includes(rule.trigger);
-  }
-  const armedTriggers = TRIGGER_RULES.filter(rule =>
-    isArmed(rule) ? !rule.shouldFire(input) : rule.shouldArm(input),
-  ).map(rule => rule.trigger);
-  const firedRule = TRIGGER_RULES.find(
-    rule => isArmed(rule) && rule.shouldFire(input),
+  const armedRules = TRIGGER_RULES.filter(rule =>
+    voice.armedTriggers.includes(rule.trigger),
   );
+  const firedRule = armedRules.find(rule => rule.shouldFire(input));
+  const armedTriggers = TRIGGER_RULES.filter(rule =>
+    armedRules.includes(rule) ? !rule.shouldFire(input) : rule.shouldArm(input),
+  ).map(rule => rule.trigger);
   const elapsedMs = nowMs - (voice.lastLineTimeMs ?? -Infinity);
   if (firedRule && elapsedMs >= LINE_INTERVAL_MS) {
     const dueTrigger = firedRule.trigger;
