@@ -35,7 +35,10 @@ async function findDuplicate(
 export function createRunMethods(context: StorageContext): RunMethods {
   const {clock, database, enqueueAccess, enqueueChange} = context;
 
-  /** Applies `changeTally` to the Shadow of `run`, unless it was deleted. */
+  /**
+   * Applies `changeTally` to the Shadow of `run`, unless it was deleted. It
+   * keeps `updatedAt`, or a race could revert another phone's rename in a restore.
+   */
   async function stageTallyChange(
     transaction: Transaction,
     run: RunSummary,
@@ -44,15 +47,7 @@ export function createRunMethods(context: StorageContext): RunMethods {
     const {shadows} = context.tables;
     const tally = run.shadowId && (await shadows.readTally(run.shadowId));
     if (tally) {
-      const {summary, races} = changeTally(tally, run);
-      const updatedAt = getEditTimestamp(
-        clock.getWallTimeMs(),
-        summary.updatedAt,
-      );
-      shadows.stageTally(transaction, {
-        summary: {...summary, updatedAt},
-        races,
-      });
+      shadows.stageTally(transaction, changeTally(tally, run));
     }
   }
 

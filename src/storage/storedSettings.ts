@@ -58,7 +58,12 @@ const updatedAtSchema = v.record(v.string(), timestampSchema);
 /** Parsing drops the fields that describe one phone only. */
 export const portableSettingsSchema = v.object({
   values: v.partial(v.object(portableFieldSchemas)),
-  updatedAtByField: updatedAtSchema,
+  updatedAtByField: v.object(
+    v.entriesFromList(
+      Object.keys(portableFieldSchemas),
+      v.optional(timestampSchema),
+    ),
+  ),
 });
 export type PortableSettings = v.InferOutput<typeof portableSettingsSchema>;
 

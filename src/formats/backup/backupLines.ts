@@ -14,7 +14,7 @@ import {portableSettingsSchema} from '../../storage/storedSettings';
 export const BACKUP_VERSION = 1;
 const FORMAT_NAME = 'yesterpace-backup';
 
-/** Over 400 hours of samples at 1 Hz. It bounds the memory of a restore. */
+/** Over 300 hours of samples at 1 Hz. It bounds the memory of a restore. */
 export const MAX_LINE_BYTES = 16 * 1024 * 1024;
 
 /** Every version keeps these fields, so that an older app can refuse the file. */

@@ -1,4 +1,4 @@
-import {format} from 'date-fns/format';
+import {format} from 'date-fns';
 import {getLocalDate} from '../../domain/localDate';
 import type {ExportFile} from '../../services/types';
 import type {BackupMethods} from '../../storage/createBackupMethods';
