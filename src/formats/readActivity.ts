@@ -1,0 +1,100 @@
+import {normalizeName} from '../domain/names';
+import {createRunRecord} from '../domain/runRecord';
+import {buildTrack} from './activity/buildTrack';
+import {ImportError} from './ImportError';
+import {BYTES_PER_MEGABYTE, MAX_ACTIVITY_FILE_MEGABYTES} from './limits';
+import {createActivityReader} from './readers/createActivityReader';
+import type {RunRecord} from '../domain/models';
+import type {PickedFile} from '../services/types';
+import type {Activity} from './activity/types';
+
+/** Small enough that parsing one chunk does not block the UI noticeably. */
+const CHUNK_BYTES = 128 * 1024;
+/** The share of the progress that reading the chunks stands for. */
+const READ_PROGRESS_FRACTION = 0.8;
+const TRACK_PROGRESS_FRACTION = 0.9;
+const MAX_UTC_OFFSET_MINUTES = 14 * 60;
+
+type ActivityFile = Pick<PickedFile, 'name' | 'sizeBytes' | 'readBytes'>;
+
+export interface ReadActivityOptions {
+  runId: string;
+  /** Used when the file states no UTC offset. */
+  getUtcOffsetMinutes(wallTimeMs: number): number;
+  /** Awaited between pieces of work. Reject to cancel the read. */
+  onProgress?(fraction: number): Promise<void>;
+}
+
+async function parseFile(
+  file: ActivityFile,
+  {onProgress}: ReadActivityOptions,
+): Promise<Activity> {
+  const {sizeBytes} = file;
+  const readChunk = (offset: number): Promise<Uint8Array> =>
+    file.readBytes(offset, Math.min(CHUNK_BYTES, sizeBytes - offset));
+
+  const firstChunk = await readChunk(0);
+  const reader = createActivityReader(firstChunk, sizeBytes);
+  for (let offset = 0; offset < sizeBytes; offset += CHUNK_BYTES) {
+    const chunk = offset === 0 ? firstChunk : await readChunk(offset);
+    reader.writeChunk(chunk);
+    const readFraction = (offset + chunk.length) / sizeBytes;
+    await onProgress?.(readFraction * READ_PROGRESS_FRACTION);
+  }
+  return reader.finishReading();
+}
+
+function isValidUtcOffset(minutes: number | null): minutes is number {
+  return (
+    minutes !== null &&
+    Number.isInteger(minutes) &&
+    Math.abs(minutes) <= MAX_UTC_OFFSET_MINUTES
+  );
+}
+
+/**
+ * Reads a GPX, TCX or FIT file as a finished free run. Rejects with an
+ * `ImportError` when the file holds no usable run.
+ */
+export async function readActivity(
+  file: ActivityFile,
+  options: ReadActivityOptions,
+): Promise<RunRecord> {
+  if (file.sizeBytes > MAX_ACTIVITY_FILE_MEGABYTES * BYTES_PER_MEGABYTE) {
+    throw new ImportError('file_too_large');
+  }
+  if (file.sizeBytes === 0) {
+    throw new ImportError('empty_file');
+  }
+  const activity = await parseFile(file, options);
+  const {samples, startMs, endMs} = buildTrack(activity);
+  await options.onProgress?.(TRACK_PROGRESS_FRACTION);
+
+  const lastSample = samples[samples.length - 1];
+  return createRunRecord({
+    header: {
+      id: options.runId,
+      startedAt: new Date(startMs).toISOString(),
+      utcOffsetMinutes: isValidUtcOffset(activity.utcOffsetMinutes)
+        ? activity.utcOffsetMinutes
+        : options.getUtcOffsetMinutes(startMs),
+      endMode: 'manual',
+      targetSeconds: null,
+      targetMeters: null,
+      shadowId: null,
+      shadowDelaySeconds: 0,
+      autoPause: false,
+    },
+    result: {
+      outcome: 'free',
+      distanceMeters: lastSample.cumMeters,
+      movingSeconds: lastSample.t,
+      finalGapMeters: null,
+    },
+    samples,
+    source: 'imported',
+    name: normalizeName(activity.name ?? ''),
+    endedAt: new Date(endMs).toISOString(),
+    shadowTrack: null,
+  });
+}
