@@ -1,7 +1,8 @@
+import {convertMetersToTenths} from './targets';
 import {METERS_PER_UNIT} from './units';
 import type {Units} from './models';
 
-export const UNKNOWN_PACE = '--:--';
+export const UNKNOWN_TIME = '--:--';
 const MINUS_SIGN = '−';
 const MAX_PACE_SECONDS = 60 * 60;
 // Keeps a value such as 0.29 * 100 = 28.999999999999996 from truncating to 28.
@@ -34,8 +35,8 @@ export function formatDistance(
   decimalCount = 2,
 ): string {
   const scale = 10 ** decimalCount;
-  // 1 cm covers the rounding of a stored distance, such as 1 mi as 1609.34 m.
-  const distance = (Math.max(0, meters) + 0.01) / METERS_PER_UNIT[units];
+  // 5 mm covers the rounding of a stored distance, such as 1 mi as 1609.34 m.
+  const distance = (Math.max(0, meters) + 0.005) / METERS_PER_UNIT[units];
   return (Math.floor(distance * scale) / scale).toFixed(decimalCount);
 }
 
@@ -48,7 +49,7 @@ export function formatDistanceWithUnit(
   return `${formatDistance(meters, units, decimalCount)} ${units}`;
 }
 
-/** Time per km or mile, "5:31"; `UNKNOWN_PACE` when there is no movement. */
+/** Time per km or mile, "5:31"; `UNKNOWN_TIME` when there is no movement. */
 export function formatPace(
   meters: number,
   seconds: number,
@@ -57,7 +58,7 @@ export function formatPace(
   const paceSeconds = Math.round((seconds / meters) * METERS_PER_UNIT[units]);
   return paceSeconds > 0 && paceSeconds < MAX_PACE_SECONDS
     ? formatDuration(paceSeconds)
-    : UNKNOWN_PACE;
+    : UNKNOWN_TIME;
 }
 
 /** "5:31 /km" */
@@ -87,4 +88,29 @@ export function formatTimeDifference(seconds: number): string {
 /** "1 run", "3 runs" */
 export function formatCount(count: number, singularNoun: string): string {
   return `${count} ${singularNoun}${count === 1 ? '' : 's'}`;
+}
+
+/** A chosen distance: "5.0", or "3.10" when it is not a whole tenth. */
+export function formatTargetDistance(meters: number, units: Units): string {
+  const tenths = convertMetersToTenths(meters, units);
+  const isWholeTenth = Math.abs(tenths - Math.round(tenths)) < 0.001;
+  return formatDistance(meters, units, isWholeTenth ? 1 : 2);
+}
+
+/** "5.02 km · 27:41 · 5:31 /km" */
+export function formatDistanceTimePace(
+  meters: number,
+  seconds: number,
+  units: Units,
+): string {
+  return [
+    formatDistanceWithUnit(meters, units),
+    formatDuration(seconds),
+    formatPaceWithUnit(meters, seconds, units),
+  ].join(' · ');
+}
+
+/** "5 s" or "None" */
+export function formatHeadStart(shadowDelaySeconds: number): string {
+  return shadowDelaySeconds === 0 ? 'None' : `${shadowDelaySeconds} s`;
 }

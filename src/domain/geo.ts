@@ -21,3 +21,8 @@ export function isValidPosition({lat, lon}: Position): boolean {
     Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && (lat !== 0 || lon !== 0)
   );
 }
+
+/** Wraps to [-180, 180), so that a route stays whole across the antimeridian. */
+export function wrapLongitude(degrees: number): number {
+  return degrees - 360 * Math.floor((degrees + 180) / 360);
+}

@@ -3,6 +3,9 @@ import {countGraphemes, splitGraphemes} from 'unicode-segmenter/grapheme';
 /** Counted in grapheme clusters, so an emoji is one character. */
 export const MAX_NAME_LENGTH = 30;
 
+/** Empty, or only spaces and zero-width characters. */
+const INVISIBLE_TEXT = /^[\s\u200b-\u200f\u2060]*$/;
+
 export function getNameLength(name: string): number {
   return countGraphemes(name);
 }
@@ -14,5 +17,6 @@ export function truncateName(text: string): string {
 /** Returns the name to store: one line, trimmed, truncated; null when empty. */
 export function normalizeName(text: string): string | null {
   const singleLine = text.replace(/\s+/g, ' ').trim();
-  return truncateName(singleLine).trimEnd() || null;
+  const name = truncateName(singleLine).trimEnd();
+  return INVISIBLE_TEXT.test(name) ? null : name;
 }

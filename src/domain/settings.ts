@@ -29,3 +29,15 @@ export function createRunPlan(settings: Settings): RunPlan {
     autoPause: settings.autoPause,
   };
 }
+
+/** The settings that repeat the Shadow, head start and target of `plan`. */
+export function getRematchSettings(plan: RunPlan): Partial<Settings> {
+  const {targetSeconds, targetMeters} = plan;
+  return {
+    selectedShadowId: plan.shadowId,
+    shadowDelaySeconds: plan.shadowDelaySeconds,
+    lastEndMode: plan.endMode,
+    ...(targetSeconds !== null && {lastTargetSeconds: targetSeconds}),
+    ...(targetMeters !== null && {lastTargetMeters: targetMeters}),
+  };
+}

@@ -1,3 +1,4 @@
+import {wrapLongitude} from './geo';
 import {hasPosition} from './samples';
 import type {Position, Sample, TrackPoint} from './models';
 
@@ -89,7 +90,9 @@ export function getPositionAtMeters(
   const fraction = getFraction(before.cumMeters, after.cumMeters, meters);
   return {
     lat: interpolateValue(before.lat, after.lat, fraction),
-    lon: interpolateValue(before.lon, after.lon, fraction),
+    lon: wrapLongitude(
+      before.lon + wrapLongitude(after.lon - before.lon) * fraction,
+    ),
   };
 }
 

@@ -1,0 +1,73 @@
+import type {ReactNode} from 'react';
+import Svg, {Circle, G, Path} from 'react-native-svg';
+import type {MapMarker, MapViewProps} from '../services/types';
+import {useTheme} from '../theme/useTheme';
+import {
+  createPathData,
+  createProjection,
+  type Point,
+  type Viewport,
+} from './projectRoute';
+
+interface MarkerProps {
+  kind: MapMarker['kind'];
+  point: Point;
+}
+
+function Marker({kind, point}: MarkerProps): ReactNode {
+  const {colors} = useTheme();
+  const fills = {
+    start: colors.card,
+    finish: colors.primary,
+    runner: colors.runner,
+    shadow: colors.shadow,
+  };
+  const center = {cx: point.x, cy: point.y};
+  return (
+    <G>
+      {kind === 'runner' && (
+        <Circle {...center} r={14} fill={colors.runner} opacity={0.2} />
+      )}
+      <Circle
+        {...center}
+        r={kind === 'start' ? 5 : 6.5}
+        fill={fills[kind]}
+        stroke={kind === 'start' ? colors.runner : colors.card}
+        strokeWidth={kind === 'start' ? 2.5 : 2}
+      />
+    </G>
+  );
+}
+
+interface RouteLineProps extends MapViewProps, Viewport {
+  strokeWidth: number;
+}
+
+/** The route on a blank background. `route` must hold a position. */
+export function RouteLine({
+  route,
+  markers,
+  strokeWidth,
+  ...viewport
+}: RouteLineProps): ReactNode {
+  const {colors} = useTheme();
+  const projectPosition = createProjection(
+    [...route.flat(), ...markers.map(marker => marker.position)],
+    viewport,
+  );
+  return (
+    <Svg width={viewport.width} height={viewport.height}>
+      <Path
+        d={createPathData(route.map(segment => segment.map(projectPosition)))}
+        fill="none"
+        stroke={colors.runner}
+        strokeWidth={strokeWidth}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+      {markers.map(({kind, position}) => (
+        <Marker key={kind} kind={kind} point={projectPosition(position)} />
+      ))}
+    </Svg>
+  );
+}

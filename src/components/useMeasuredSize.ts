@@ -1,0 +1,18 @@
+import {useState} from 'react';
+import type {LayoutChangeEvent} from 'react-native';
+
+interface MeasuredSize {
+  /** Both are 0 until the first layout. */
+  width: number;
+  height: number;
+  onLayout(event: LayoutChangeEvent): void;
+}
+
+export function useMeasuredSize(): MeasuredSize {
+  const [size, setSize] = useState({width: 0, height: 0});
+  return {
+    ...size,
+    onLayout: ({nativeEvent: {layout}}) =>
+      setSize({width: layout.width, height: layout.height}),
+  };
+}

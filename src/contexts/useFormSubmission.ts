@@ -1,0 +1,71 @@
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
+import {useServices} from './ServicesContext';
+
+interface FormSubmissionOptions {
+  /** When true, leaving the screen needs a confirmation. */
+  hasUnsavedText: boolean;
+  saveForm(): Promise<void>;
+  onSaved(): void;
+}
+
+interface FormSubmission {
+  /** Saves once, however often it is called. A failed save can be repeated. */
+  submitForm(): void;
+  isSaving: boolean;
+  hasFailed: boolean;
+}
+
+export function useFormSubmission({
+  hasUnsavedText,
+  saveForm,
+  onSaved,
+}: FormSubmissionOptions): FormSubmission {
+  const navigation = useNavigation();
+  const {dialogs} = useServices();
+  const [status, setStatus] = useState<
+    'editing' | 'saving' | 'saved' | 'failed'
+  >('editing');
+  // A ref, because a second tap can arrive before the next render.
+  const isLocked = useRef(false);
+
+  usePreventRemove(hasUnsavedText && status !== 'saved', async ({data}) => {
+    const isConfirmed = await dialogs.confirmAction({
+      title: 'Discard your changes?',
+      message: 'The name you typed hasn’t been saved.',
+      confirmLabel: 'Discard',
+    });
+    if (isConfirmed) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  // `onSaved` navigates, so it runs after the render that lifts the guard.
+  const handleSaved = useEffectEvent(onSaved);
+  useEffect(() => {
+    if (status === 'saved') {
+      handleSaved();
+    }
+  }, [status]);
+
+  async function submitForm(): Promise<void> {
+    if (isLocked.current) {
+      return;
+    }
+    isLocked.current = true;
+    setStatus('saving');
+    try {
+      await saveForm();
+      setStatus('saved');
+    } catch {
+      isLocked.current = false;
+      setStatus('failed');
+    }
+  }
+
+  return {
+    submitForm,
+    isSaving: status === 'saving',
+    hasFailed: status === 'failed',
+  };
+}

@@ -1,0 +1,29 @@
+import {formatTimeDifference} from '../../domain/format';
+import type {RaceStatus} from '../../domain/runStatus';
+
+export interface GapCaption {
+  title: string;
+  detail: string;
+}
+
+const BAND_TITLES = ['ahead', 'ahead', 'closing in', 'right behind you'];
+
+export function getGapCaption(race: RaceStatus): GapCaption {
+  if (race.isShadowBeaten) {
+    return {title: 'Shadow beaten', detail: 'keep going'};
+  }
+  if (race.headStartRemainingSeconds > 0) {
+    return {
+      title: 'head start',
+      detail: `it starts in ${Math.ceil(race.headStartRemainingSeconds)} s`,
+    };
+  }
+  return {
+    title:
+      Math.round(race.gapMeters) < 0 ? 'behind' : BAND_TITLES[race.beepCount],
+    detail:
+      race.gapSeconds === null
+        ? ''
+        : `about ${formatTimeDifference(race.gapSeconds)}`,
+  };
+}

@@ -1,0 +1,111 @@
+import {useState, type ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {Card, Divider} from '../../components/Card';
+import {GroupLabel} from '../../components/Headers';
+import {getRunMetrics, MetricRow} from '../../components/Metric';
+import {Row} from '../../components/Row';
+import {SegmentedControl} from '../../components/SegmentedControl';
+import {DistanceWheels, PairedWheels} from '../../components/Wheels';
+import {useUnits} from '../../contexts/useSettings';
+import {
+  formatDuration,
+  formatPaceWithUnit,
+  formatTargetDistance,
+} from '../../domain/format';
+import type {Units} from '../../domain/models';
+import {
+  createPaceShadow,
+  getPaceShadowProblem,
+  MAX_PACE_SHADOW_METERS,
+  MAX_PACE_SHADOW_SECONDS,
+  MAX_PACE_SHADOW_SECONDS_PER_KM,
+  MIN_PACE_SHADOW_SECONDS_PER_KM,
+  MIN_SHADOW_METERS,
+  MIN_SHADOW_SECONDS,
+  type PaceShadowProblem,
+} from '../../domain/shadows';
+import {METERS_PER_UNIT} from '../../domain/units';
+import {ShadowForm} from './ShadowForm';
+
+const DEFAULT_METERS = {km: 5000, mi: 3 * METERS_PER_UNIT.mi};
+const DEFAULT_SECONDS = 30 * 60;
+const WHEEL_OPTIONS = [
+  {value: 'distance', label: 'Distance'},
+  {value: 'time', label: 'Time'},
+];
+
+/** The wheels keep distance and time in range, so only the pace can be wrong. */
+function describeProblem(problem: PaceShadowProblem, units: Units): string {
+  const isTooFast = problem === 'tooFast';
+  const limitSeconds = isTooFast
+    ? MIN_PACE_SHADOW_SECONDS_PER_KM
+    : MAX_PACE_SHADOW_SECONDS_PER_KM;
+  const limitText = formatPaceWithUnit(METERS_PER_UNIT.km, limitSeconds, units);
+  return isTooFast
+    ? `Too fast. Choose a pace of ${limitText} or slower.`
+    : `Too slow. Choose a pace of ${limitText} or faster.`;
+}
+
+export function CreatePaceShadowScreen(): ReactNode {
+  const units = useUnits();
+  const [meters, setMeters] = useState(DEFAULT_METERS[units]);
+  const [seconds, setSeconds] = useState(DEFAULT_SECONDS);
+  const [visibleWheels, setVisibleWheels] = useState('time');
+  const problem = getPaceShadowProblem(meters, seconds);
+  const distanceText = `${Number(formatTargetDistance(meters, units))} ${units}`;
+
+  return (
+    <ShadowForm
+      title="Pace Shadow"
+      defaultName={`${distanceText} in ${formatDuration(seconds)}`}
+      createShadow={
+        problem ? null : identity => createPaceShadow(identity, meters, seconds)
+      }>
+      <GroupLabel>It will run like this</GroupLabel>
+      <Card style={styles.card}>
+        <MetricRow size={30} metrics={getRunMetrics(meters, seconds, units)} />
+        {problem && (
+          <AppText
+            role="alert"
+            variant="captionStrong"
+            color="loss"
+            align="center">
+            {describeProblem(problem, units)}
+          </AppText>
+        )}
+        <Divider />
+        <SegmentedControl
+          label="Value to change"
+          options={WHEEL_OPTIONS}
+          value={visibleWheels}
+          onChange={setVisibleWheels}
+        />
+        <Row>
+          {visibleWheels === 'distance' ? (
+            <DistanceWheels
+              meters={meters}
+              minMeters={MIN_SHADOW_METERS}
+              maxMeters={MAX_PACE_SHADOW_METERS}
+              onChange={setMeters}
+            />
+          ) : (
+            <PairedWheels
+              value={seconds}
+              minValue={MIN_SHADOW_SECONDS}
+              maxValue={MAX_PACE_SHADOW_SECONDS}
+              base={60}
+              major={{label: 'Minutes', formatOption: value => `${value} min`}}
+              minor={{label: 'Seconds', formatOption: value => `${value} s`}}
+              onChange={setSeconds}
+            />
+          )}
+        </Row>
+      </Card>
+    </ShadowForm>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {paddingBottom: 4},
+});

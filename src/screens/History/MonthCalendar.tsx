@@ -1,0 +1,147 @@
+import type {UTCDate} from '@date-fns/utc';
+import {
+  addMonths,
+  format,
+  isAfter,
+  isSameDay,
+  isSameMonth,
+  startOfMonth,
+} from 'date-fns';
+import {useMemo, useState, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {AppText} from '../../components/AppText';
+import {Card} from '../../components/Card';
+import {IconButton} from '../../components/IconButton';
+import {Fill, Row} from '../../components/Row';
+import {Touchable} from '../../components/Touchable';
+import {useRuns} from '../../contexts/useRuns';
+import {useUnits} from '../../contexts/useSettings';
+import {useToday} from '../../contexts/useToday';
+import {getMonthGrid, groupRunsByMonth} from '../../domain/analysis/calendar';
+import {formatCount, formatDistanceWithUnit} from '../../domain/format';
+import {WEEKDAY_NAMES} from '../../domain/formatDate';
+import {useRootNavigation} from '../../navigation/useRootNavigation';
+import {layout} from '../../theme/layout';
+import {useTheme} from '../../theme/useTheme';
+
+type CalendarDay = NonNullable<ReturnType<typeof getMonthGrid>[number][number]>;
+
+function DayCell({
+  day,
+  isToday,
+}: {
+  day: CalendarDay;
+  isToday: boolean;
+}): ReactNode {
+  const navigation = useRootNavigation();
+  const {colors} = useTheme();
+  const units = useUnits();
+  const hasRun = day.runIds.length > 0;
+  const backgroundColor = hasRun ? colors.activeDay : colors.tint;
+  const borderColor = isToday ? colors.text : backgroundColor;
+
+  const tile = (
+    <View style={[styles.tile, {backgroundColor, borderColor}]}>
+      <AppText
+        variant="captionStrong"
+        color={hasRun ? 'onFill' : 'secondaryText'}
+        maxFontSizeMultiplier={1.2}>
+        {format(day.date, 'd')}
+      </AppText>
+      {hasRun && (
+        <View style={[styles.dot, {backgroundColor: colors.onFill}]} />
+      )}
+    </View>
+  );
+
+  return hasRun ? (
+    <Touchable
+      aria-label={`${format(day.date, 'd MMMM')}: ${formatDistanceWithUnit(day.distanceMeters, units)}`}
+      onPress={() => navigation.navigate('Result', {runId: day.runIds[0]})}
+      style={styles.cell}>
+      {tile}
+    </Touchable>
+  ) : (
+    <View aria-hidden style={styles.cell}>
+      {tile}
+    </View>
+  );
+}
+
+export function MonthCalendar(): ReactNode {
+  const runs = useRuns();
+  const today = useToday();
+  const units = useUnits();
+  const [monthOffset, setMonthOffset] = useState(0);
+  const groups = useMemo(() => groupRunsByMonth(runs), [runs]);
+  const month = addMonths<UTCDate>(startOfMonth(today), monthOffset);
+  const group = groups.find(candidate => isSameMonth(candidate.month, month));
+  const oldestMonth = groups[groups.length - 1]?.month ?? month;
+
+  return (
+    <Card style={styles.card}>
+      <Row>
+        <IconButton
+          icon="chevron-left"
+          label="Previous month"
+          isDisabled={!isAfter(month, oldestMonth)}
+          onPress={() => setMonthOffset(monthOffset - 1)}
+        />
+        <Fill accessible role="heading">
+          <AppText variant="strong" align="center">
+            {format(month, 'MMMM yyyy')}
+          </AppText>
+          <AppText variant="caption" color="secondaryText" align="center">
+            {group
+              ? `${formatCount(group.runCount, 'run')} · ${formatDistanceWithUnit(group.distanceMeters, units, 1)}`
+              : 'No runs'}
+          </AppText>
+        </Fill>
+        <IconButton
+          icon="chevron-right"
+          label="Next month"
+          isDisabled={monthOffset === 0}
+          onPress={() => setMonthOffset(monthOffset + 1)}
+        />
+      </Row>
+      <Row aria-hidden gap={0} style={styles.weekdays}>
+        {WEEKDAY_NAMES.map(name => (
+          <Fill key={name}>
+            <AppText variant="small" color="secondaryText" align="center">
+              {name[0]}
+            </AppText>
+          </Fill>
+        ))}
+      </Row>
+      {getMonthGrid(month, group?.runs ?? []).map((week, weekIndex) => (
+        <Row key={weekIndex} gap={0}>
+          {week.map((day, dayIndex) =>
+            day ? (
+              <DayCell
+                key={dayIndex}
+                day={day}
+                isToday={isSameDay(day.date, today)}
+              />
+            ) : (
+              <View key={dayIndex} style={styles.cell} />
+            ),
+          )}
+        </Row>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {gap: 0, padding: 12, paddingTop: 10},
+  weekdays: {paddingTop: 8, paddingBottom: 2},
+  cell: {flex: 1, height: layout.touchTarget, padding: 2.5},
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 10,
+    borderWidth: 2,
+  },
+  dot: {position: 'absolute', bottom: 3, width: 4, height: 4, borderRadius: 2},
+});

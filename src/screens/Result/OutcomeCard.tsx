@@ -1,0 +1,101 @@
+import {useEffect, type ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withSpring,
+} from 'react-native-reanimated';
+import {AppText} from '../../components/AppText';
+import {Card} from '../../components/Card';
+import {Gradient} from '../../components/Gradient';
+import type {IconName} from '../../components/Icon';
+import {IconBadge} from '../../components/IconBadge';
+import {Fill, Row} from '../../components/Row';
+import type {Outcome} from '../../domain/models';
+import type {ColorName} from '../../theme/colors';
+import {layout} from '../../theme/layout';
+import type {OutcomeText} from './outcomeText';
+
+interface OutcomeStyle {
+  icon: IconName;
+  badge: ColorName;
+  from: ColorName;
+  to: ColorName;
+}
+
+const OUTCOME_STYLES: Record<Outcome, OutcomeStyle> = {
+  win: {icon: 'trophy', badge: 'medal', from: 'heroHighlight', to: 'hero'},
+  free: {icon: 'run-fast', badge: 'band30', from: 'heroHighlight', to: 'hero'},
+  loss: {
+    icon: 'ghost',
+    badge: 'heroShadow',
+    from: 'lossHeroHighlight',
+    to: 'lossHero',
+  },
+};
+
+interface OutcomeCardProps {
+  outcome: Outcome;
+  text: OutcomeText;
+  hasEntrance: boolean;
+}
+
+export function OutcomeCard({
+  outcome,
+  text,
+  hasEntrance,
+}: OutcomeCardProps): ReactNode {
+  const {icon, badge, from, to} = OUTCOME_STYLES[outcome];
+  const entrance = useSharedValue(hasEntrance ? 0 : 1);
+  const badgeStyle = useAnimatedStyle(() => ({
+    transform: [
+      {scale: entrance.get()},
+      {rotate: `${(entrance.get() - 1) * 40}deg`},
+    ],
+  }));
+  const textStyle = useAnimatedStyle(() => ({
+    opacity: Math.min(1, entrance.get()),
+    transform: [{translateX: (1 - entrance.get()) * 16}],
+  }));
+
+  useEffect(() => {
+    entrance.set(
+      withDelay(200, withSpring(1, {duration: 600, dampingRatio: 0.6})),
+    );
+  }, [entrance]);
+
+  return (
+    <Card accessible>
+      <Gradient from={from} to={to} borderRadius={layout.cardRadius} />
+      <Row gap={16}>
+        <Animated.View style={badgeStyle}>
+          <IconBadge icon={icon} size={64} color={to} fill={badge} />
+        </Animated.View>
+        <Fill>
+          <Animated.View style={textStyle}>
+            <AppText
+              role="heading"
+              variant="title"
+              color="onHero"
+              style={styles.title}>
+              {text.title}
+            </AppText>
+            <AppText variant="strong" color="onHero">
+              {text.subtitle}
+            </AppText>
+            {text.details.map(detail => (
+              <AppText key={detail} variant="captionStrong" color="band30">
+                {detail}
+              </AppText>
+            ))}
+          </Animated.View>
+        </Fill>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: {fontSize: 31, lineHeight: 37},
+});

@@ -1,0 +1,129 @@
+import type {ReactNode} from 'react';
+import {AppText} from '../../components/AppText';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {HeaderBar} from '../../components/Headers';
+import {getRunMetrics, MetricRow} from '../../components/Metric';
+import {FinishedRouteMap} from '../../components/RouteMap';
+import {Fill} from '../../components/Row';
+import {Screen, ScrollScreen} from '../../components/Screen';
+import {UnsavedRunBanner} from '../../components/StorageNotices';
+import {useRun, useRunRecord} from '../../contexts/useRuns';
+import {useUnits} from '../../contexts/useSettings';
+import {useShadow} from '../../contexts/useShadows';
+import {useToday} from '../../contexts/useToday';
+import {formatDayAndTime} from '../../domain/formatDate';
+import {getRunDate} from '../../domain/localDate';
+import type {RunSummary} from '../../domain/models';
+import {isDiscardOffered} from '../../domain/runRecord';
+import type {ScreenProps} from '../../navigation/types';
+import {useRootNavigation} from '../../navigation/useRootNavigation';
+import {GapChart} from './GapChart';
+import {NewBestsCard} from './NewBestsCard';
+import {OutcomeCard} from './OutcomeCard';
+import {DELETED_SHADOW_NAME, getOutcomeText} from './outcomeText';
+import {DiscardOffer, KeepRunningButton} from './ResultPrompts';
+import {CreateShadowButton, ExportButton, RunActionList} from './RunActions';
+import {SplitsCard} from './SplitsCard';
+
+function ResultHeader({
+  run,
+  canExport,
+}: {
+  run: RunSummary;
+  canExport: boolean;
+}): ReactNode {
+  const navigation = useRootNavigation();
+  const dateText = formatDayAndTime(getRunDate(run), useToday());
+  return (
+    <HeaderBar>
+      <Fill>
+        {run.name !== null && (
+          <AppText role="heading" variant="strong" numberOfLines={1}>
+            {run.name}
+          </AppText>
+        )}
+        <AppText
+          variant={run.name === null ? 'body' : 'caption'}
+          color="secondaryText">
+          {dateText}
+        </AppText>
+      </Fill>
+      {canExport && <ExportButton run={run} />}
+      <Button variant="text" label="Done" onPress={navigation.goBack} />
+    </HeaderBar>
+  );
+}
+
+function Result({
+  run,
+  isJustFinished,
+}: {
+  run: RunSummary;
+  isJustFinished: boolean;
+}): ReactNode {
+  const units = useUnits();
+  const {status, record} = useRunRecord(run.id);
+  const shadowName = useShadow(run.shadowId)?.name ?? DELETED_SHADOW_NAME;
+  const analysis = record?.analysis;
+  const passedAtMeters = analysis?.passedAtMeters ?? run.distanceMeters;
+  const isUnreadable = status === 'unreadable';
+  const hasRoute = run.thumbnail !== null && !isUnreadable;
+  const canKeepRunning = isJustFinished && run.outcome === 'loss';
+
+  return (
+    <ScrollScreen
+      header={<ResultHeader run={run} canExport={hasRoute} />}
+      footer={
+        <>
+          {canKeepRunning && <KeepRunningButton />}
+          <CreateShadowButton
+            run={run}
+            isPrimary={!canKeepRunning}
+            isUnreadable={isUnreadable}
+          />
+        </>
+      }>
+      <UnsavedRunBanner />
+      <OutcomeCard
+        outcome={run.outcome}
+        text={getOutcomeText({run, shadowName, passedAtMeters, units})}
+        hasEntrance={isJustFinished}
+      />
+      {isJustFinished && isDiscardOffered(run) && <DiscardOffer run={run} />}
+      <Card>
+        <MetricRow
+          size={32}
+          metrics={getRunMetrics(run.distanceMeters, run.movingSeconds, units)}
+        />
+      </Card>
+      <NewBestsCard run={run} />
+      {isUnreadable && (
+        <Banner
+          tone="warning"
+          icon="file-alert"
+          title="Route and splits couldn’t be read"
+          message="The totals above are intact."
+        />
+      )}
+      {hasRoute && <FinishedRouteMap samples={record?.samples} />}
+      {analysis && analysis.gapSeries.length > 2 && (
+        <GapChart analysis={analysis} />
+      )}
+      {record && <SplitsCard record={record} shadowName={shadowName} />}
+      <RunActionList run={run} />
+    </ScrollScreen>
+  );
+}
+
+export function ResultScreen({route}: ScreenProps<'Result'>): ReactNode {
+  const {runId, isJustFinished = false} = route.params;
+  const run = useRun(runId);
+  // The run is gone while this screen closes after a deletion.
+  return run ? (
+    <Result run={run} isJustFinished={isJustFinished} />
+  ) : (
+    <Screen />
+  );
+}

@@ -1,0 +1,51 @@
+import type {ReactNode} from 'react';
+import {FlatList} from 'react-native';
+import {Button} from '../../components/Button';
+import {EmptyState} from '../../components/EmptyState';
+import {TitleHeader} from '../../components/Headers';
+import {IconButton} from '../../components/IconButton';
+import {Screen, useContentStyle} from '../../components/Screen';
+import {useRacesByShadow, useShadows} from '../../contexts/useShadows';
+import {useRootNavigation} from '../../navigation/useRootNavigation';
+import {ShadowCard} from './ShadowCard';
+
+export function ShadowsScreen(): ReactNode {
+  const navigation = useRootNavigation();
+  const contentStyle = useContentStyle('tabBar');
+  const shadows = useShadows();
+  const racesByShadow = useRacesByShadow();
+
+  return (
+    <Screen
+      header={
+        <TitleHeader title="Shadows">
+          <IconButton
+            isRaised
+            icon="plus"
+            label="New Shadow"
+            onPress={() => navigation.navigate('NewShadow')}
+          />
+        </TitleHeader>
+      }>
+      <FlatList
+        contentContainerStyle={contentStyle}
+        data={shadows}
+        initialNumToRender={5}
+        renderItem={({item}) => (
+          <ShadowCard shadow={item} races={racesByShadow.get(item.id)} />
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            illustration="shadow"
+            title="No Shadows yet"
+            message="Open a run in History to turn it into a Shadow you can race.">
+            <Button
+              label="Go to History"
+              onPress={() => navigation.navigate('Tabs', {screen: 'History'})}
+            />
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+}

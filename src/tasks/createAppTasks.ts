@@ -1,0 +1,66 @@
+import type {Services} from '../services/types';
+import {createRepository} from '../storage/createRepository';
+import type {Repository} from '../storage/types';
+import {createActivityImporter} from './createActivityImporter';
+import {createAudioQueue} from './createAudioQueue';
+import {createBackupTask} from './createBackupTask';
+import {createLocationMonitor} from './createLocationMonitor';
+import {exportRun} from './exportRun';
+import {createRunRecorder} from './recorder/createRunRecorder';
+import type {
+  ActivityImporter,
+  AudioQueue,
+  BackupTask,
+  LocationMonitor,
+  RunRecorder,
+} from './types';
+
+/** Everything that outlives a screen. */
+export interface AppTasks {
+  repository: Repository;
+  audioQueue: AudioQueue;
+  locationMonitor: LocationMonitor;
+  recorder: RunRecorder;
+  importer: ActivityImporter;
+  backup: BackupTask;
+  exportRun(runId: string): Promise<void>;
+  /** Reads the permissions and the stored data. Can be repeated on failure. */
+  launchApp(): Promise<void>;
+  dispose(): void;
+}
+
+export function createAppTasks(services: Services): AppTasks {
+  const {clock, files, createId} = services;
+  const repository = createRepository(services.keyValueStore, clock);
+  const audioQueue = createAudioQueue(services.audio, clock);
+  const locationMonitor = createLocationMonitor(services);
+  const recorder = createRunRecorder({
+    services,
+    repository,
+    audioQueue,
+    locationMonitor,
+  });
+
+  return {
+    repository,
+    audioQueue,
+    locationMonitor,
+    recorder,
+    importer: createActivityImporter({repository, files, clock, createId}),
+    backup: createBackupTask({repository, files, clock}),
+    exportRun: runId => exportRun({repository, files, clock}, runId),
+    async launchApp() {
+      await Promise.all([
+        locationMonitor.refreshAccess(),
+        repository.openStorage(),
+      ]);
+      if (repository.store.getState().status === 'ready') {
+        await recorder.prepareRecovery();
+      }
+    },
+    dispose() {
+      recorder.dispose();
+      locationMonitor.dispose();
+    },
+  };
+}
