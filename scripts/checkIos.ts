@@ -1,9 +1,7 @@
 // Checks the iOS project without Xcode. It compiles no Swift or Objective-C++.
-import {AssertionError} from 'node:assert';
 import {mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
-import {inspect} from 'node:util';
 import {checkHermesBytecode, checkReleaseBundle} from './ios/checkBundle';
 import {
   checkAutolinking,
@@ -42,20 +40,13 @@ const CHECKS: Record<string, (outputDirectory: string) => void> = {
   'Hermes bytecode': checkHermesBytecode,
 };
 
-function formatError(error: unknown): string {
-  if (error instanceof AssertionError && error.operator !== '==') {
-    return `${error.message}\nActual: ${inspect(error.actual)}`;
-  }
-  return error instanceof Error ? error.message : inspect(error);
-}
-
 const outputDirectory = mkdtempSync(path.join(tmpdir(), 'yesterpace-ios-'));
 for (const [name, runCheck] of Object.entries(CHECKS)) {
   try {
     runCheck(outputDirectory);
     console.log(`pass  ${name}`);
   } catch (error) {
-    console.error(`FAIL  ${name}\n${formatError(error)}\n`);
+    console.error(`FAIL  ${name}\n${String(error)}\n`);
     process.exitCode = 1;
   }
 }
