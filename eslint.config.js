@@ -64,18 +64,25 @@ function restrictImports(files, patterns) {
   return {files, rules: {'no-restricted-imports': ['error', {patterns}]}};
 }
 
+/** The React Native configuration does not match .mts files. */
+function includeMtsFiles(config) {
+  return config.files?.includes('**/*.ts')
+    ? {...config, files: [...config.files, '**/*.mts']}
+    : config;
+}
+
 module.exports = [
   {ignores: ['coverage/', 'ios/', 'vendor/']},
-  ...reactNativeConfig,
+  ...reactNativeConfig.map(includeMtsFiles),
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,tsx,mts}'],
     rules: {
       '@typescript-eslint/ban-ts-comment': 'error',
       '@typescript-eslint/no-explicit-any': 'error',
     },
   },
   {
-    files: ['{src,dev,scripts}/**/*.{ts,tsx}'],
+    files: ['{src,dev,scripts}/**/*.{ts,tsx,mts}'],
     rules: {
       '@typescript-eslint/explicit-function-return-type': [
         'error',

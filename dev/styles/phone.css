@@ -1,5 +1,6 @@
 @import './fonts.css';
 @import './liveActivity.css';
+@import './sheet.css';
 @import './systemUi.css';
 
 :root {
@@ -53,17 +54,19 @@ select {
 /* The browser's form of the picker wheel. */
 select {
   appearance: none;
+  min-width: 0;
   min-height: 52px;
-  padding: 0 30px;
+  margin: 8px 4px !important;
+  padding: 0 20px 0 6px;
   border: 0;
   border-radius: 12px;
   color: light-dark(#0b1f3f, #f2f8ff);
-  font: 22px 'Barlow-SemiBold' !important;
+  font: 19px 'Barlow-SemiBold' !important;
   text-align: center;
   cursor: pointer;
   background:
     url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' width='10' height='16' fill='none' stroke='%237d8ea6' stroke-width='2' stroke-linecap='round' stroke-linejoin='round'%3E%3Cpath d='M1 6l4-4 4 4M1 10l4 4 4-4'/%3E%3C/svg%3E")
-      no-repeat right 12px center,
+      no-repeat right 8px center,
     light-dark(#74748014, #7676803d);
 }
 
