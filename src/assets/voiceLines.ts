@@ -73,7 +73,7 @@ const LINE_TEXTS: Record<Character, Record<VoiceTrigger, string[]>> = {
       "That's halfway already. What a great day!",
     ],
     win: [
-      'You did it! I am so proud of you.',
+      'Congratulations! I am so proud of you.',
       'You won! I never had any doubt.',
       'Well done! I have never been so happy to lose.',
     ],
@@ -101,7 +101,7 @@ const LINE_TEXTS: Record<Character, Record<VoiceTrigger, string[]>> = {
     ],
     ahead100: [
       'Nice lead. You will pay for it later.',
-      'Fine, run away. This is not over.',
+      'You can run, but this is not over.',
     ],
     halfway: [
       'Only halfway. This is where you fall apart.',
@@ -115,7 +115,7 @@ const LINE_TEXTS: Record<Character, Record<VoiceTrigger, string[]>> = {
     loss: [
       'I told you I would catch you.',
       'You never had a chance.',
-      "Too easy. Come back when you're faster.",
+      "And that is how it's done.",
     ],
   },
   calm: {
