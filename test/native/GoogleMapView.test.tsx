@@ -1,4 +1,5 @@
 import {act, render, screen} from '@testing-library/react-native';
+import type {ReactElement} from 'react';
 import MapView, {Marker, Polyline} from 'react-native-maps';
 import {getRegion} from '../../src/services/native/map/getRegion';
 import {GoogleMapView} from '../../src/services/native/map/GoogleMapView';
@@ -14,6 +15,9 @@ jest.mock('react-native-maps', () => ({
   PROVIDER_GOOGLE: 'google',
 }));
 jest.mock('../../src/theme/useTheme');
+jest.mock('../../src/services/native/specs/NativeAppEnvironment', () => ({
+  NativeAppEnvironment: {initializeGoogleMaps: async () => {}},
+}));
 
 const route = [
   [
@@ -26,6 +30,11 @@ const route = [
   ],
 ];
 
+async function renderInitialized(element: ReactElement) {
+  render(element);
+  await act(async () => {});
+}
+
 function getMapProps() {
   return screen.UNSAFE_getByType(MapView).props;
 }
@@ -36,8 +45,15 @@ beforeEach(() => {
   jest.mocked(useTheme).mockReturnValue({isDark: false, colors: lightColors});
 });
 
-test('uses the Google provider without gestures', () => {
+test('mounts the map only after the SDK is initialised', async () => {
   render(<GoogleMapView route={route} markers={[]} />);
+  expect(screen.toJSON()).toBeNull();
+  await act(async () => {});
+  expect(screen.toJSON()).not.toBeNull();
+});
+
+test('uses the Google provider without gestures', async () => {
+  await renderInitialized(<GoogleMapView route={route} markers={[]} />);
   expect(getMapProps()).toMatchObject({
     provider: 'google',
     scrollEnabled: false,
@@ -47,8 +63,8 @@ test('uses the Google provider without gestures', () => {
   });
 });
 
-test('draws one polyline per segment, which leaves a gap at a pause', () => {
-  render(<GoogleMapView route={route} markers={[]} />);
+test('draws one polyline per segment, which leaves a gap at a pause', async () => {
+  await renderInitialized(<GoogleMapView route={route} markers={[]} />);
   expect(
     screen.UNSAFE_getAllByType(Polyline).map(({props}) => props.coordinates),
   ).toEqual([
@@ -63,8 +79,8 @@ test('draws one polyline per segment, which leaves a gap at a pause', () => {
   ]);
 });
 
-test('centres a marker on its position', () => {
-  render(
+test('centres a marker on its position', async () => {
+  await renderInitialized(
     <GoogleMapView
       route={route}
       markers={[{kind: 'shadow', position: {lat: 52.51, lon: 13.4}}]}
@@ -79,22 +95,25 @@ test('centres a marker on its position', () => {
 test.each([
   ['light', {isDark: false, colors: lightColors}, lightColors.tint],
   ['dark', {isDark: true, colors: darkColors}, darkColors.card],
-])('colours the land for the %s appearance', (_appearance, theme, color) => {
-  jest.mocked(useTheme).mockReturnValue(theme);
-  render(<GoogleMapView route={route} markers={[]} />);
-  expect(getMapProps().customMapStyle).toContainEqual({
-    elementType: 'geometry',
-    stylers: [{color}],
-  });
-});
+])(
+  'colours the land for the %s appearance',
+  async (_appearance, theme, color) => {
+    jest.mocked(useTheme).mockReturnValue(theme);
+    await renderInitialized(<GoogleMapView route={route} markers={[]} />);
+    expect(getMapProps().customMapStyle).toContainEqual({
+      elementType: 'geometry',
+      stylers: [{color}],
+    });
+  },
+);
 
-test('mounts no map without a position', () => {
-  render(<GoogleMapView route={[]} markers={[]} />);
+test('mounts no map without a position', async () => {
+  await renderInitialized(<GoogleMapView route={[]} markers={[]} />);
   expect(screen.toJSON()).toBeNull();
 });
 
-test('mounts the map only while the app is in the foreground', () => {
-  render(<GoogleMapView route={route} markers={[]} />);
+test('mounts the map only while the app is in the foreground', async () => {
+  await renderInitialized(<GoogleMapView route={route} markers={[]} />);
   act(() => setAppState('background'));
   expect(screen.toJSON()).toBeNull();
   act(() => setAppState('active'));

@@ -1,4 +1,4 @@
-import {useSyncExternalStore, type ReactNode} from 'react';
+import {useEffect, useState, useSyncExternalStore, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import MapView, {
   Marker,
@@ -10,6 +10,7 @@ import type {Position} from '../../../domain/models';
 import {useTheme} from '../../../theme/useTheme';
 import type {MapViewProps} from '../../types';
 import {appLifecycle} from '../appLifecycle';
+import {NativeAppEnvironment} from '../specs/NativeAppEnvironment';
 import {createMapStyle} from './createMapStyle';
 import {getRegion} from './getRegion';
 import {MarkerDot} from './MarkerDot';
@@ -20,8 +21,21 @@ function convertPosition({lat, lon}: Position): LatLng {
   return {latitude: lat, longitude: lon};
 }
 
+// The SDK is initialised here and not at launch, so that it never receives
+// its key while "Street map" is off.
+function useIsSdkInitialized(): boolean {
+  const [isInitialized, setIsInitialized] = useState(false);
+  useEffect(() => {
+    NativeAppEnvironment.initializeGoogleMaps().then(() =>
+      setIsInitialized(true),
+    );
+  }, []);
+  return isInitialized;
+}
+
 export function GoogleMapView({route, markers}: MapViewProps): ReactNode {
   const theme = useTheme();
+  const isSdkInitialized = useIsSdkInitialized();
   const isInForeground = useSyncExternalStore(
     appLifecycle.subscribe,
     appLifecycle.isInForeground,
@@ -30,7 +44,7 @@ export function GoogleMapView({route, markers}: MapViewProps): ReactNode {
 
   // Unmounting in the background stops tile requests and frees the map's
   // memory, which makes iOS less likely to terminate the app during a run.
-  if (!isInForeground || positions.length === 0) {
+  if (!isSdkInitialized || !isInForeground || positions.length === 0) {
     return null;
   }
 
