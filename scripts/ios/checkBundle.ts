@@ -4,6 +4,11 @@ import path from 'node:path';
 import {MODULES_DIRECTORY, ROOT_DIRECTORY} from './paths';
 import {runProgram, runReactNativeScript} from './runProgram';
 
+/** Metro writes an index map, with one section per module. */
+interface IndexSourceMap {
+  sections: {map: {sources: string[]}}[];
+}
+
 const BUNDLE_NAME = 'main.jsbundle';
 
 const HERMES_COMPILER_PATH = path.join(
@@ -28,8 +33,8 @@ export function checkReleaseBundle(outputDirectory: string): void {
     ...['--sourcemap-output', sourceMapPath],
   ]);
 
-  const sourceMap: {sources: string[]} = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
-  const sourcePaths = sourceMap.sources.map(source => path.relative(ROOT_DIRECTORY, source));
+  const sourceMap: IndexSourceMap = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
+  const sourcePaths = sourceMap.sections.flatMap(section => section.map.sources).map(source => path.relative(ROOT_DIRECTORY, source));
   assert.ok(sourcePaths.includes('src/App.tsx'), 'The source map does not list src/App.tsx');
   assert.deepEqual(
     sourcePaths.filter(sourcePath => /^(dev|test|scripts)\//.test(sourcePath)),
