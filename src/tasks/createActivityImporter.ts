@@ -106,7 +106,7 @@ export function createActivityImporter({
         setFileProgress(1);
       }
       // A failed cleanup must not stop the import: iOS purges temporary files.
-      await Promise.allSettled([file.deleteCopy()]);
+      await file.deleteCopy().catch(() => {});
     }
     store.setState({isRunning: false});
   }

@@ -34,6 +34,6 @@ export async function exportRun(
     await file.shareFile();
   } finally {
     // A failed cleanup must not change the outcome: iOS purges temporary files.
-    await Promise.allSettled([file.deleteFile()]);
+    await file.deleteFile().catch(() => {});
   }
 }
