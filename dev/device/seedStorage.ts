@@ -20,15 +20,15 @@ export async function seedStorage(
 
   const repository = createRepository(keyValueStore, clock);
   await repository.openStorage();
-  // Runs come first, because committing a race also counts it for its Shadow.
-  for (const run of [...sampleHistory.runs, ...runs]) {
-    if (!(await repository.loadRun(run.summary.id))) {
-      await repository.commitFinishedRun(run);
-    }
-  }
+  // Shadows come first, so that committing a race adds it to their records.
   for (const shadow of [...sampleHistory.shadows, ...shadows]) {
     if (!(await repository.loadShadow(shadow.summary.id))) {
       await repository.addShadow(shadow);
+    }
+  }
+  for (const run of [...sampleHistory.runs, ...runs]) {
+    if (!(await repository.loadRun(run.summary.id))) {
+      await repository.commitFinishedRun(run);
     }
   }
   if (settings) {

@@ -1,3 +1,4 @@
+import {PlainRouteMap} from '../../src/components/RouteMap';
 import type {KeyValueStore, Services} from '../../src/services/types';
 import {createBrowserAudio} from '../services/createBrowserAudio';
 import {createBrowserFiles} from '../services/createBrowserFiles';
@@ -55,7 +56,8 @@ export function startAppProcess(
     dialogs: createPreviewDialogs(outputs),
     haptics: {playHaptic: () => {}},
     files: createBrowserFiles(device.queuedFiles),
-    MapView: null,
+    // Stands in for the street map, so that its setting and texts show.
+    MapView: PlainRouteMap,
     createId: () => crypto.randomUUID(),
   };
 

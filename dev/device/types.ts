@@ -64,7 +64,7 @@ export interface ResetOptions {
   /** ISO 8601. When given, the clock starts frozen at this time. */
   frozenTime?: string;
   controls?: Partial<Controls>;
-  /** Stored as they are: a race does not change its Shadow's wins or losses. */
+  /** Each race is added to its Shadow's wins or losses. */
   runs?: RunRecord[];
   shadows?: ShadowRecord[];
   settings?: Partial<Settings>;

@@ -74,3 +74,52 @@ option {
   background: Canvas;
   font-size: 16px;
 }
+
+/* The browser's switch, in the shape of the iPhone's. Its children are the
+   track, the thumb and the input. */
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+
+  & > div:first-child {
+    height: 100% !important;
+    border-radius: 16px !important;
+  }
+
+  & > div:nth-child(2) {
+    left: 2px !important;
+    width: 27px !important;
+    height: 27px !important;
+    margin: 0 !important;
+    background: #fff !important;
+    box-shadow: 0 2px 4px #0003 !important;
+  }
+
+  &:has(> input:checked) > div:nth-child(2) {
+    left: 22px !important;
+  }
+
+  &:not(:has(> input:checked)) > div:first-child {
+    background: light-dark(#78788029, #78788052) !important;
+  }
+}
+
+/* Screenshots reserve the height of the iPhone keyboard with this class. */
+body.has-keyboard {
+  --keyboard-height: 336px;
+  --inset-bottom: 0px;
+
+  & #root {
+    height: calc(100% - var(--keyboard-height));
+  }
+
+  &::after {
+    content: 'Keyboard';
+    display: grid;
+    place-items: center;
+    height: var(--keyboard-height);
+    color: #8e8e93;
+    font: 17px 'Barlow-Medium';
+    background: light-dark(#d1d4db, #2b2b2d);
+  }
+}

@@ -1,6 +1,11 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {formatDistance, formatDuration, formatPace} from '../domain/format';
+import {
+  formatDistance,
+  formatDuration,
+  formatPace,
+  UNKNOWN_TIME,
+} from '../domain/format';
 import type {Units} from '../domain/models';
 import type {ColorName} from '../theme/colors';
 import {AppText} from './AppText';
@@ -35,13 +40,13 @@ export function NumberText({
       color={color}
       numberOfLines={1}
       adjustsFontSizeToFit
-      style={{fontSize: size}}>
+      style={[{fontSize: size}, value === UNKNOWN_TIME && styles.unknown]}>
       {value}
       {unit && (
         <AppText
           variant="number"
           color={unitColor}
-          style={{fontSize: unitSize}}>
+          style={[styles.unit, {fontSize: unitSize}]}>
           {` ${unit}`}
         </AppText>
       )}
@@ -121,6 +126,9 @@ export function getRunMetrics(
 }
 
 const styles = StyleSheet.create({
+  // Without spacing, the font joins two hyphens into one bar.
+  unknown: {letterSpacing: 1.5},
+  unit: {letterSpacing: 0},
   row: {flexDirection: 'row', gap: METRIC_GAP},
   metric: {flexGrow: 1, flexShrink: 1, alignItems: 'center'},
 });

@@ -130,7 +130,7 @@ export interface ShadowSummary {
   totalMeters: number;
   totalSeconds: number;
   createdAt: string;
-  /** ISO 8601 time of the last edit or race; a restore keeps the newer copy. */
+  /** ISO 8601 time of the last edit; a restore keeps the newer copy. */
   updatedAt: string;
   /** The runner's wins and losses against this Shadow. */
   wins: number;

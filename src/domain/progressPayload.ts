@@ -6,9 +6,36 @@ import {
   formatSigned,
 } from './format';
 import {METERS_PER_UNIT} from './units';
-import type {ProgressPayload} from '../services/types';
-import type {ShadowSummary, Units} from './models';
+import type {Character, ShadowSummary, Units} from './models';
 import type {RaceStatus, RunStatus, TargetProgress} from './runStatus';
+
+export type GapBand = 'far' | 'near30' | 'near20' | 'near10';
+
+/** The lock-screen content. All text is formatted before it leaves TypeScript. */
+export interface ProgressPayload {
+  /** The Shadow's name, or "Free run". */
+  title: string;
+  character: Character | null;
+  /** "Paused", "Weak GPS" and similar; null while running normally. */
+  statusText: string | null;
+  timeText: string;
+  /** Wall time at which the moving time was 0; null while it is not advancing. */
+  timerStartMs: number | null;
+  distanceText: string;
+  distanceUnit: string;
+  /** Average pace, shown in place of the gap in a free run. */
+  paceText: string;
+  paceUnit: string;
+  /** Signed metres without the unit, "+24"; null in a free run. */
+  gapText: string | null;
+  /** "Ahead" or "Behind"; null in a free run. */
+  gapLabel: string | null;
+  gapBand: GapBand;
+  /** 0 to 1; null without a target or Shadow. */
+  progressFraction: number | null;
+  /** "1.79 km to go"; null without a target or Shadow. */
+  remainingText: string | null;
+}
 
 const GAP_BAND_BY_BEEP_COUNT = ['far', 'near30', 'near20', 'near10'] as const;
 
@@ -39,7 +66,7 @@ export function getRemainingText(
 }
 
 /** A negative gap has no signal band, but is shown as the most urgent one. */
-export function getGapBand(race: RaceStatus): ProgressPayload['gapBand'] {
+export function getGapBand(race: RaceStatus): GapBand {
   if (race.isShadowBeaten) {
     return 'far';
   }

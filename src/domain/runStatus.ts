@@ -1,5 +1,7 @@
 import type {BeepCount} from './cues';
 
+export const COUNTDOWN_SECONDS = 3;
+
 export type RunPhase =
   | 'waitingForGps'
   | 'running'

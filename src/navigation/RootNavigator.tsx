@@ -28,6 +28,7 @@ import {
 import {RunTargetSheet} from '../screens/sheets/RunTargetSheet';
 import {ShadowPickerSheet} from '../screens/sheets/ShadowPickerSheet';
 import {useTheme} from '../theme/useTheme';
+import {followHome} from './followHome';
 import {followRecorder} from './followRecorder';
 import {TabNavigator} from './TabNavigator';
 import type {RootStackParamList} from './types';
@@ -36,7 +37,7 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootNavigator(): ReactNode {
   const {isDark, colors} = useTheme();
-  const {recorder} = useTasks();
+  const {recorder, locationMonitor} = useTasks();
   const navigator = useNavigationContainerRef<RootStackParamList>();
   const hasCompletedOnboarding = useRepositoryState(
     state => state.settings.hasCompletedOnboarding,
@@ -48,6 +49,10 @@ export function RootNavigator(): ReactNode {
   }, [isDark, colors]);
 
   useEffect(() => followRecorder(navigator, recorder), [navigator, recorder]);
+  useEffect(
+    () => followHome(navigator, locationMonitor),
+    [navigator, locationMonitor],
+  );
 
   return (
     <NavigationContainer ref={navigator} theme={navigationTheme}>

@@ -1,14 +1,9 @@
-import {
-  StackActions,
-  type NavigationContainerRef,
-} from '@react-navigation/native';
+import {StackActions} from '@react-navigation/native';
 import type {Unsubscribe} from '../services/types';
 import type {RunRecorder} from '../tasks/types';
-import type {RootStackParamList} from './types';
+import type {RootNavigatorRef} from './types';
 
-type Navigator = NavigationContainerRef<RootStackParamList>;
-
-function returnToTabs(navigator: Navigator): void {
+function returnToTabs(navigator: RootNavigatorRef): void {
   if (navigator.getRootState()?.index !== 0) {
     navigator.dispatch(StackActions.popToTop());
   }
@@ -19,7 +14,7 @@ function returnToTabs(navigator: Navigator): void {
  * while the phone is locked, so no screen can be relied on to do this.
  */
 export function followRecorder(
-  navigator: Navigator,
+  navigator: RootNavigatorRef,
   recorder: RunRecorder,
 ): Unsubscribe {
   return recorder.store.subscribe(({session}, previousState) => {

@@ -1,5 +1,6 @@
 import type {ComponentType} from 'react';
-import type {Character, Fix, Position, Route} from '../domain/models';
+import type {Fix, Position, Route} from '../domain/models';
+import type {ProgressPayload} from '../domain/progressPayload';
 
 export type Unsubscribe = () => void;
 
@@ -64,31 +65,7 @@ export interface AudioOutput {
   deactivateSession(): void;
 }
 
-/** The lock-screen content. All text is formatted before it leaves TypeScript. */
-export interface ProgressPayload {
-  /** The Shadow's name, or "Free run". */
-  title: string;
-  character: Character | null;
-  /** "Paused", "Weak GPS" and similar; null while running normally. */
-  statusText: string | null;
-  timeText: string;
-  /** Wall time at which the moving time was 0; null while it is not advancing. */
-  timerStartMs: number | null;
-  distanceText: string;
-  distanceUnit: string;
-  /** Average pace, shown in place of the gap in a free run. */
-  paceText: string;
-  paceUnit: string;
-  /** Signed metres without the unit, "+24"; null in a free run. */
-  gapText: string | null;
-  /** "Ahead" or "Behind"; null in a free run. */
-  gapLabel: string | null;
-  gapBand: 'far' | 'near30' | 'near20' | 'near10';
-  /** 0 to 1; null without a target or Shadow. */
-  progressFraction: number | null;
-  /** "1.79 km to go"; null without a target or Shadow. */
-  remainingText: string | null;
-}
+export type {ProgressPayload};
 
 /** Neither method rejects: a run continues without the lock screen. */
 export interface ProgressSurface {

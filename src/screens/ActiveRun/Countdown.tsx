@@ -15,11 +15,11 @@ import {Screen} from '../../components/Screen';
 import {useAnimatedNumber} from '../../components/useAnimatedNumber';
 import {useTasks} from '../../contexts/TasksContext';
 import type {ShadowSummary} from '../../domain/models';
+import {COUNTDOWN_SECONDS} from '../../domain/runStatus';
 import {layout} from '../../theme/layout';
 import {RUN_TOUCH_TARGET} from './RunControls';
 
 const RING_SIZE = 250;
-const COUNTDOWN_SECONDS = 3;
 
 interface CountdownProps {
   remainingSeconds: number;

@@ -7,16 +7,15 @@ import {Fill, Row} from '../../components/Row';
 import {useIsCompactWindow} from '../../components/Screen';
 import {useUnits} from '../../contexts/useSettings';
 import {formatDistance, formatSigned} from '../../domain/format';
-import {getGapBand} from '../../domain/progressPayload';
+import {getGapBand, type GapBand} from '../../domain/progressPayload';
 import type {RaceStatus, RunStatus} from '../../domain/runStatus';
-import type {ProgressPayload} from '../../services/types';
 import type {ColorName} from '../../theme/colors';
 import {useTheme} from '../../theme/useTheme';
 import {getGapCaption} from './gapCaption';
 import {GapLane} from './GapLane';
 import {TargetBar} from './TargetBar';
 
-const BAND_COLORS: Record<ProgressPayload['gapBand'], ColorName> = {
+const BAND_COLORS: Record<GapBand, ColorName> = {
   far: 'onHero',
   near30: 'band30',
   near20: 'band20',

@@ -5,15 +5,13 @@ import type {IconName} from '../../components/Icon';
 import {IconBadge} from '../../components/IconBadge';
 import {useAnimatedNumber} from '../../components/useAnimatedNumber';
 import {useMeasuredSize} from '../../components/useMeasuredSize';
-import type {ProgressPayload} from '../../services/types';
+import type {GapBand} from '../../domain/progressPayload';
 import type {ColorName} from '../../theme/colors';
 import {useTheme} from '../../theme/useTheme';
 
 export const MARKER_GLIDE_MS = 900;
 const LANE_METERS = 50;
 const MARKER_SIZE = 36;
-
-type GapBand = ProgressPayload['gapBand'];
 
 /** From the far end of the lane to the runner. */
 const SEGMENTS: {band: GapBand; meters: number; color: ColorName}[] = [
@@ -24,12 +22,13 @@ const SEGMENTS: {band: GapBand; meters: number; color: ColorName}[] = [
 ];
 
 interface SegmentProps {
+  band: GapBand;
   meters: number;
   color: ColorName;
   isActive: boolean;
 }
 
-function Segment({meters, color, isActive}: SegmentProps): ReactNode {
+function Segment({band, meters, color, isActive}: SegmentProps): ReactNode {
   const {colors} = useTheme();
   const opacity = useAnimatedNumber(isActive ? 1 : 0.3, 300);
   const opacityStyle = useAnimatedStyle(() => ({opacity: opacity.get()}));
@@ -37,6 +36,7 @@ function Segment({meters, color, isActive}: SegmentProps): ReactNode {
     <Animated.View
       style={[
         styles.segment,
+        band === 'far' && styles.farSegment,
         {flex: meters, backgroundColor: colors[color]},
         opacityStyle,
       ]}
@@ -111,6 +111,7 @@ const styles = StyleSheet.create({
   lane: {height: MARKER_SIZE, justifyContent: 'center'},
   // The inset puts a marker's centre exactly on its distance.
   segments: {flexDirection: 'row', gap: 3, marginHorizontal: MARKER_SIZE / 2},
+  farSegment: {marginLeft: -MARKER_SIZE / 2},
   segment: {height: 10, borderRadius: 5},
   marker: {position: 'absolute', right: 0},
 });

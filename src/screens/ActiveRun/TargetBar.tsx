@@ -15,7 +15,7 @@ import {MARKER_GLIDE_MS} from './GapLane';
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 const AnimatedLine = Animated.createAnimatedComponent(Line);
 
-const RADIUS = 7;
+const RADIUS = 8;
 const BAR = {
   x1: RADIUS,
   y1: RADIUS,
@@ -65,7 +65,7 @@ export function TargetBar({progress}: {progress: TargetProgress}): ReactNode {
           )}
           <AnimatedCircle
             cy={RADIUS}
-            r={RADIUS - 1.5}
+            r={RADIUS - 3}
             animatedProps={runnerProps}
             fill={colors.onHero}
           />

@@ -1,4 +1,3 @@
-import {useFocusEffect} from '@react-navigation/native';
 import type {ReactNode} from 'react';
 import {Banner} from '../../components/Banner';
 import {GpsPill} from '../../components/GpsPill';
@@ -31,7 +30,7 @@ function WhileUsingBanner(): ReactNode {
     <Banner
       tone="warning"
       icon="cellphone-lock"
-      title="Location is set to While Using"
+      title="Location: While Using"
       message="Recording may stop when the screen locks."
       trailing={
         <IconButton
@@ -75,11 +74,8 @@ function RunSetup(): ReactNode {
 }
 
 export function HomeScreen(): ReactNode {
-  const {locationMonitor} = useTasks();
   const {blockedAccess} = usePermissions();
   const recoverableRun = useRecorderState(state => state.recoverableRun);
-
-  useFocusEffect(locationMonitor.startSignalPreview);
 
   return (
     <ScrollScreen

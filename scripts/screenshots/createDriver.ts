@@ -1,0 +1,82 @@
+import {SCENARIO_TIME} from '../../dev/scenarios/records';
+import type {Driver} from '../../dev/scenarios/types';
+import type {Units} from '../../src/domain/models';
+import type {PreviewPage} from '../browser/openPreviewPage';
+import {findControl, swipeLeft} from '../browser/pageActions';
+
+const COLOR_SCHEMES = ['light', 'dark'] as const;
+/** Longer than the slowest animation. */
+const ANIMATION_DELAY_MS = 1100;
+const RENDER_DELAY_MS = 250;
+const PARTIAL_HOLD_MS = 450;
+
+/** Writes `<pathPrefix>-<screen>-<appearance>.png` for each capture. */
+export function createDriver(
+  {page, preview}: PreviewPage,
+  pathPrefix: string,
+  units: Units,
+): Driver {
+  async function captureAppearances(
+    name: string,
+    prepareScreen?: () => Promise<void>,
+    restoreScreen?: () => Promise<void>,
+  ): Promise<void> {
+    await page.waitForTimeout(ANIMATION_DELAY_MS);
+    for (const colorScheme of COLOR_SCHEMES) {
+      await page.emulateMedia({colorScheme});
+      await page.waitForTimeout(RENDER_DELAY_MS);
+      await prepareScreen?.();
+      await page.screenshot({path: `${pathPrefix}-${name}-${colorScheme}.png`});
+      await restoreScreen?.();
+    }
+  }
+
+  return {
+    page,
+    preview,
+    launchApp: (options = {}) =>
+      preview.resetDevice({
+        ...options,
+        frozenTime: SCENARIO_TIME,
+        settings: {hasCompletedOnboarding: true, units, ...options.settings},
+        controls: {
+          locationAccess: 'always',
+          notificationAccess: 'granted',
+          noiseProfileName: 'noNoise',
+          ...options.controls,
+        },
+      }),
+    async tapControl(name) {
+      await findControl(page, name).click();
+      await page.waitForTimeout(RENDER_DELAY_MS);
+    },
+    swipeLeft: name => swipeLeft(page, name),
+    async scrollDown(pixels) {
+      await page.mouse.move(10, 300);
+      await page.mouse.wheel(0, pixels);
+    },
+    captureScreen: name => captureAppearances(name),
+    async captureWithKeyboard(name) {
+      await page.evaluate(() => document.body.classList.add('has-keyboard'));
+      await captureAppearances(name);
+      await page.evaluate(() => document.body.classList.remove('has-keyboard'));
+    },
+    captureDuringHold: name =>
+      captureAppearances(
+        name,
+        async () => {
+          await findControl(page, 'Finish run').hover();
+          await page.mouse.down();
+          await page.waitForTimeout(PARTIAL_HOLD_MS);
+        },
+        () => page.mouse.up(),
+      ),
+    async corruptKey(key) {
+      await page.evaluate(
+        storedKey => window.preview.keyValueStore.setMany({[storedKey]: '{'}),
+        key,
+      );
+      await preview.relaunchApp();
+    },
+  };
+}
