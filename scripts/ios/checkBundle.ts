@@ -33,9 +33,16 @@ export function checkReleaseBundle(outputDirectory: string): void {
     ...['--sourcemap-output', sourceMapPath],
   ]);
 
-  const sourceMap: IndexSourceMap = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
-  const sourcePaths = sourceMap.sections.flatMap(section => section.map.sources).map(source => path.relative(ROOT_DIRECTORY, source));
-  assert.ok(sourcePaths.includes('src/App.tsx'), 'The source map does not list src/App.tsx');
+  const sourceMap: IndexSourceMap = JSON.parse(
+    readFileSync(sourceMapPath, 'utf8'),
+  );
+  const sourcePaths = sourceMap.sections
+    .flatMap(section => section.map.sources)
+    .map(source => path.relative(ROOT_DIRECTORY, source));
+  assert.ok(
+    sourcePaths.includes('src/App.tsx'),
+    'The source map does not list src/App.tsx',
+  );
   assert.deepEqual(
     sourcePaths.filter(sourcePath => /^(dev|test|scripts)\//.test(sourcePath)),
     [],

@@ -6,7 +6,10 @@ import {IOS_DIRECTORY, MODULES_DIRECTORY, ROOT_DIRECTORY} from './paths';
 import {runProgram, runReactNativeScript} from './runProgram';
 
 interface CliConfig {
-  dependencies: Record<string, {platforms: {ios?: {podspecPath: string} | null}}>;
+  dependencies: Record<
+    string,
+    {platforms: {ios?: {podspecPath: string} | null}}
+  >;
 }
 
 function hasPodspec(packageName: string): boolean {
@@ -19,10 +22,14 @@ export function checkAutolinking(): void {
   const config: CliConfig = JSON.parse(
     runReactNativeScript('cli.js', ['config', '--platform', 'ios']),
   );
-  const unlinkedPackages = Object.keys(packageJson.dependencies)
-    .filter(name => name !== 'react-native' && hasPodspec(name))
-    .filter(name => !config.dependencies[name]?.platforms.ios?.podspecPath);
-  assert.deepEqual(unlinkedPackages, [], 'Autolinking omits native packages');
+  const linkedPackages = Object.keys(config.dependencies).filter(
+    name => config.dependencies[name].platforms.ios?.podspecPath,
+  );
+  const nativeDependencies = Object.keys(packageJson.dependencies).filter(
+    name => name !== 'react-native' && hasPodspec(name),
+  );
+  // Equality also fails on a native devDependency, which autolinking would ship.
+  assert.deepEqual(linkedPackages.sort(), nativeDependencies.sort());
 }
 
 /** The instance method signatures in `source`, with normalised whitespace. */
@@ -31,7 +38,7 @@ function listMethodSignatures(source: string): string[] {
   return signatures.map(signature => signature.replace(/\s+/g, ' ').trim());
 }
 
-/** Runs Codegen, and compares each generated protocol with its implementation. */
+/** Runs Codegen, and checks that each spec's module is registered and complete. */
 export function checkCodegen(outputDirectory: string): void {
   runReactNativeScript('scripts/generate-codegen-artifacts.js', [
     ...['--path', ROOT_DIRECTORY],
@@ -39,14 +46,28 @@ export function checkCodegen(outputDirectory: string): void {
     ...['--outputPath', outputDirectory],
   ]);
   const {name} = packageJson.codegenConfig;
+  const codegenDirectory = path.join(
+    outputDirectory,
+    'build/generated/ios/ReactCodegen',
+  );
   const header = readFileSync(
-    path.join(outputDirectory, `build/generated/ios/ReactCodegen/${name}/${name}.h`),
+    path.join(codegenDirectory, name, `${name}.h`),
     'utf8',
   );
-  const protocols = [...header.matchAll(/@protocol Native(\w+)Spec(.+?)@end/gs)];
+  const providers = readFileSync(
+    path.join(codegenDirectory, 'RCTModuleProviders.mm'),
+    'utf8',
+  );
+  const protocols = [
+    ...header.matchAll(/@protocol Native(\w+)Spec(.+?)@end/gs),
+  ];
   assert.ok(protocols.length > 0, `${name}.h declares no protocol`);
 
   for (const [, moduleName, declarations] of protocols) {
+    assert.ok(
+      providers.includes(`@"${moduleName}": @"RCT${moduleName}"`),
+      `codegenConfig.ios.modulesProvider must map ${moduleName} to RCT${moduleName}`,
+    );
     const fileName = `RCT${moduleName}.mm`;
     const source = readFileSync(
       path.join(IOS_DIRECTORY, 'Yesterpace/Modules', fileName),
@@ -56,7 +77,11 @@ export function checkCodegen(outputDirectory: string): void {
     const missingSignatures = listMethodSignatures(declarations).filter(
       signature => !implementedSignatures.includes(signature),
     );
-    assert.deepEqual(missingSignatures, [], `${fileName} lacks methods of its spec`);
+    assert.deepEqual(
+      missingSignatures,
+      [],
+      `${fileName} lacks methods of its spec`,
+    );
   }
 }
 

@@ -61,7 +61,11 @@ function listBundledFonts(targetName: string): string[] {
   return filterFonts(listBundledResources(target));
 }
 
-function validateValue(name: string, schema: v.GenericSchema, value: unknown): void {
+function validateValue(
+  name: string,
+  schema: v.GenericSchema,
+  value: unknown,
+): void {
   const result = v.safeParse(schema, value);
   if (!result.success) {
     throw new Error(`${name}\n${v.summarize(result.issues)}`);
@@ -78,15 +82,26 @@ export function checkAppPlist(): void {
     ...versionEntries,
     GoogleMapsAPIKey: v.literal('$(GOOGLE_MAPS_API_KEY)'),
     NSLocationAlwaysAndWhenInUseUsageDescription: textSchema,
-    NSLocationTemporaryUsageDescriptionDictionary: v.object({RecordRun: textSchema}),
+    NSLocationTemporaryUsageDescriptionDictionary: v.object({
+      RecordRun: textSchema,
+    }),
     NSLocationWhenInUseUsageDescription: textSchema,
     NSSupportsLiveActivities: v.literal(true),
-    UIAppFonts: createSetSchema([...listBundledFonts(APP_TARGET_NAME), ICON_FONT]),
+    UIAppFonts: createSetSchema([
+      ...listBundledFonts(APP_TARGET_NAME),
+      ICON_FONT,
+    ]),
     UIBackgroundModes: createSetSchema(['audio', 'location']),
     UILaunchStoryboardName: v.literal('LaunchScreen'),
-    UISupportedInterfaceOrientations: createSetSchema(['UIInterfaceOrientationPortrait']),
+    UISupportedInterfaceOrientations: createSetSchema([
+      'UIInterfaceOrientationPortrait',
+    ]),
     UTExportedTypeDeclarations: createTypeDeclarationsSchema(['yesterpace']),
-    UTImportedTypeDeclarations: createTypeDeclarationsSchema(['fit', 'gpx', 'tcx']),
+    UTImportedTypeDeclarations: createTypeDeclarationsSchema([
+      'fit',
+      'gpx',
+      'tcx',
+    ]),
   });
 }
 

@@ -29,7 +29,11 @@ export function checkFileReferences(): void {
     .map(reference => reference.getRealPath())
     .filter(filePath => !filePath.startsWith(podsDirectory))
     .filter(filePath => !existsSync(filePath));
-  assert.deepEqual(missingPaths, [], 'project.pbxproj references missing files');
+  assert.deepEqual(
+    missingPaths,
+    [],
+    'project.pbxproj references missing files',
+  );
 }
 
 function findSourceFiles(directoryName: string): string[] {
@@ -64,7 +68,8 @@ export function checkWidgetEmbedding(): void {
     app.getDependencyForTarget(widget),
     'The app target does not depend on the widget target',
   );
-  for (const {props} of widget.props.buildConfigurationList.props.buildConfigurations) {
+  for (const {props} of widget.props.buildConfigurationList.props
+    .buildConfigurations) {
     assert.equal(
       props.buildSettings.PRODUCT_BUNDLE_IDENTIFIER,
       '$(APP_BUNDLE_IDENTIFIER).widget',
@@ -93,7 +98,11 @@ export function checkAppIcon(): void {
       height: png.readUInt32BE(PNG_HEADER.heightOffset),
       colorType: png[PNG_HEADER.colorTypeOffset],
     },
-    {width: APP_ICON_PIXELS, height: APP_ICON_PIXELS, colorType: PNG_COLOR_TYPE_RGB},
+    {
+      width: APP_ICON_PIXELS,
+      height: APP_ICON_PIXELS,
+      colorType: PNG_COLOR_TYPE_RGB,
+    },
     `AppIcon.png must be ${APP_ICON_PIXELS} px square, without an alpha channel`,
   );
 }

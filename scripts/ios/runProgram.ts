@@ -22,7 +22,10 @@ export function runProgram(program: string, args: string[]): string {
 }
 
 /** `scriptPath` is relative to the react-native package. */
-export function runReactNativeScript(scriptPath: string, args: string[]): string {
+export function runReactNativeScript(
+  scriptPath: string,
+  args: string[],
+): string {
   return runProgram(process.execPath, [
     path.join(MODULES_DIRECTORY, 'react-native', scriptPath),
     ...args,

@@ -19,7 +19,10 @@ export function openXcodeProject(): XcodeProject {
   );
 }
 
-export function getTarget(project: XcodeProject, name: string): PBXNativeTarget {
+export function getTarget(
+  project: XcodeProject,
+  name: string,
+): PBXNativeTarget {
   const target = project.rootObject.props.targets.find(
     ({props}) => props.name === name,
   );
@@ -53,6 +56,9 @@ export function listBundledResources(target: PBXNativeTarget): string[] {
 
 /** The value in Project.xcconfig, without the overrides of Local.xcconfig. */
 export function readProjectSetting(name: string): string | undefined {
-  const text = readFileSync(path.join(IOS_DIRECTORY, 'Project.xcconfig'), 'utf8');
+  const text = readFileSync(
+    path.join(IOS_DIRECTORY, 'Project.xcconfig'),
+    'utf8',
+  );
   return parseXcconfig(text).buildSettings.find(({key}) => key === name)?.value;
 }

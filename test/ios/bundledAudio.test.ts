@@ -1,8 +1,15 @@
-import {APP_TARGET_NAME, getTarget, listBundledResources, openXcodeProject} from '../../scripts/ios/xcodeProject';
+import {
+  APP_TARGET_NAME,
+  getTarget,
+  listBundledResources,
+  openXcodeProject,
+} from '../../scripts/ios/xcodeProject';
 import {AUDIO_FILE_NAMES} from '../../src/assets/audioFiles';
 import {VOICE_LINES} from '../../src/assets/voiceLines';
 
-const resources = listBundledResources(getTarget(openXcodeProject(), APP_TARGET_NAME));
+const resources = listBundledResources(
+  getTarget(openXcodeProject(), APP_TARGET_NAME),
+);
 
 function listUnbundledFiles(fileNames: string[]) {
   return fileNames.filter(name => !resources.includes(`audio/${name}`));

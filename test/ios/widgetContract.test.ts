@@ -17,7 +17,10 @@ function listCaptures(source: string, pattern: RegExp) {
 }
 
 const attributesSource = readSource('ios/Shared/RunActivityAttributes.swift');
-const [payloadSource] = /interface ProgressPayload \{.+?\n\}/s.exec(readSource('src/services/types.ts')) ?? [''];
+const payloadModuleSource = readSource('src/domain/progressPayload.ts');
+const [payloadSource] = /interface ProgressPayload \{.+?\n\}/s.exec(
+  payloadModuleSource,
+) ?? [''];
 
 function listEnumCases(enumName: string) {
   const pattern = new RegExp(`enum ${enumName}.+\\s+case (.+)`, 'g');
@@ -25,11 +28,15 @@ function listEnumCases(enumName: string) {
 }
 
 test('ContentState has the fields of ProgressPayload', () => {
-  expect(listCaptures(attributesSource, /let (\w+):/g)).toEqual(listCaptures(payloadSource, /^ {2}(\w+):/gm));
+  expect(listCaptures(attributesSource, /let (\w+):/g)).toEqual(
+    listCaptures(payloadSource, /^ {2}(\w+):/gm),
+  );
 });
 
 test('the nullable fields of ProgressPayload are optional in ContentState', () => {
-  expect(listCaptures(attributesSource, /let (\w+): \w+\?/g)).toEqual(listCaptures(payloadSource, /(\w+): .+ \| null;/g));
+  expect(listCaptures(attributesSource, /let (\w+): \w+\?/g)).toEqual(
+    listCaptures(payloadSource, /(\w+): .+ \| null;/g),
+  );
 });
 
 test('ShadowCharacter has a case for each character', () => {
@@ -37,16 +44,29 @@ test('ShadowCharacter has a case for each character', () => {
 });
 
 test('GapBand has a case for each band', () => {
-  expect(listEnumCases('GapBand')).toEqual(listCaptures(payloadSource, /'(\w+)'/g));
+  const [bandUnion] = listCaptures(
+    payloadModuleSource,
+    /type GapBand = (.+);/g,
+  );
+  expect(listEnumCases('GapBand')).toEqual(listCaptures(bandUnion, /'(\w+)'/g));
 });
 
 test('each status text that has a symbol is one that the app sends', () => {
-  const widgetTexts = listCaptures(readSource('ios/YesterpaceWidget/RunProgress.swift'), /(?:case|,) "([^"]+)"/g);
-  const appTexts = listCaptures(readSource('src/domain/progressPayload.ts'), /return '([^']+)'/g);
+  const widgetTexts = listCaptures(
+    readSource('ios/YesterpaceWidget/RunProgress.swift'),
+    /(?:case|,) "([^"]+)"/g,
+  );
+  const appTexts = listCaptures(payloadModuleSource, /return '([^']+)'/g);
   expect(appTexts).toEqual(expect.arrayContaining(widgetTexts));
 });
 
 test("each widget colour is one of the app's theme", () => {
-  const widgetColors = listCaptures(readSource('ios/YesterpaceWidget/Theme.swift'), /hex: 0x(\w{6})/g).map(hex => `#${hex}`);
-  expect([...Object.values(lightColors), ...Object.values(characterColors)]).toEqual(expect.arrayContaining(widgetColors));
+  const widgetColors = listCaptures(
+    readSource('ios/YesterpaceWidget/Theme.swift'),
+    /hex: 0x(\w{6})/g,
+  ).map(hex => `#${hex}`);
+  expect([
+    ...Object.values(lightColors),
+    ...Object.values(characterColors),
+  ]).toEqual(expect.arrayContaining(widgetColors));
 });

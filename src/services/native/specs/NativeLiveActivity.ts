@@ -5,8 +5,9 @@ export interface Spec extends TurboModule {
   /** Resolves to false when iOS refuses, as it does in the background. */
   startActivity(payloadJson: string): Promise<boolean>;
   /**
-   * Resolves to the state of the activity. 'ended' is the 8 h limit, and
-   * 'dismissed' is removal by the user. Only an active one is updated.
+   * Resolves to the state of the activity. 'ended' is the 8 h limit or a
+   * revoked permission, and 'dismissed' is a swipe by the user. Only an active
+   * one is updated.
    */
   updateActivity(
     payloadJson: string,
