@@ -26,6 +26,7 @@ jest.mock('@mhpdev/react-native-speech', () => {
     speak: jest.fn(async () => 'utterance-1'),
     stop: jest.fn(async () => {}),
     onFinish: (listener: unknown) => emitter.addListener('onFinish', listener),
+    onPause: (listener: unknown) => emitter.addListener('onPause', listener),
     onStopped: (listener: unknown) =>
       emitter.addListener('onStopped', listener),
   };
@@ -136,6 +137,13 @@ describe('speakText', () => {
   test.each(['onFinish', 'onStopped'])('resolves on %s', async eventName => {
     const {completion} = await startSpeech();
     DeviceEventEmitter.emit(eventName, {id: 'utterance-1'});
+    await expect(completion).resolves.toBeUndefined();
+  });
+
+  test('cancels an utterance that iOS pauses', async () => {
+    const {completion} = await startSpeech();
+    DeviceEventEmitter.emit('onPause', {id: 'utterance-1'});
+    expect(Speech.stop).toHaveBeenCalledTimes(1);
     await expect(completion).resolves.toBeUndefined();
   });
 

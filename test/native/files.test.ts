@@ -1,4 +1,10 @@
-import {appendFile, read, unlink, writeFile} from '@dr.pogodin/react-native-fs';
+import {
+  appendFile,
+  moveFile,
+  read,
+  unlink,
+  writeFile,
+} from '@dr.pogodin/react-native-fs';
 import {isKnownType, pick} from '@react-native-documents/picker';
 import {Share} from 'react-native';
 import {files} from '../../src/services/native/files';
@@ -6,6 +12,7 @@ import {files} from '../../src/services/native/files';
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   TemporaryDirectoryPath: '/app/tmp/',
   appendFile: jest.fn(),
+  moveFile: jest.fn(),
   read: jest.fn(),
   unlink: jest.fn(),
   writeFile: jest.fn(),
@@ -17,6 +24,10 @@ jest.mock('@react-native-documents/picker', () => ({
   isKnownType: jest.fn(),
   pick: jest.fn(),
   types: {allFiles: 'public.item'},
+}));
+
+jest.mock('../../src/services/native/createId', () => ({
+  createId: () => 'id-1',
 }));
 
 function setTypeIdentifiers(
@@ -77,6 +88,11 @@ describe('pickFiles', () => {
     expect(await files.pickFiles('backup')).toEqual([]);
   });
 
+  test('rejects when a file cannot be moved out of the inbox', async () => {
+    jest.mocked(moveFile).mockRejectedValueOnce(new Error('ENOENT'));
+    await expect(files.pickFiles('backup')).rejects.toThrow('ENOENT');
+  });
+
   test('rejects on any other error', async () => {
     jest.mocked(pick).mockRejectedValue({code: 'NULL_PRESENTER'});
     await expect(files.pickFiles('backup')).rejects.toEqual({
@@ -93,15 +109,18 @@ describe('picked file', () => {
     });
   });
 
-  test('reads a byte range from the percent-decoded path', async () => {
+  test('is moved out of the inbox, by its percent-decoded path', async () => {
+    await pickFile();
+    expect(moveFile).toHaveBeenCalledWith(
+      'file:///app/Inbox/Café run.gpx',
+      '/app/tmp/id-1',
+    );
+  });
+
+  test('reads a byte range of the moved file', async () => {
     jest.mocked(read).mockResolvedValue('AP8Q');
     const bytes = await (await pickFile()).readBytes(100, 3);
-    expect(read).toHaveBeenCalledWith(
-      'file:///app/Inbox/Café run.gpx',
-      3,
-      100,
-      'base64',
-    );
+    expect(read).toHaveBeenCalledWith('/app/tmp/id-1', 3, 100, 'base64');
     expect([...bytes]).toEqual([0, 255, 16]);
   });
 
@@ -112,7 +131,7 @@ describe('picked file', () => {
 
   test('deletes the copy', async () => {
     await (await pickFile()).deleteCopy();
-    expect(unlink).toHaveBeenCalledWith('file:///app/Inbox/Café run.gpx');
+    expect(unlink).toHaveBeenCalledWith('/app/tmp/id-1');
   });
 });
 

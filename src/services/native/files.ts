@@ -1,5 +1,6 @@
 import {
   appendFile,
+  moveFile,
   read,
   TemporaryDirectoryPath,
   unlink,
@@ -16,6 +17,7 @@ import {
 import {toByteArray} from 'base64-js';
 import {Share} from 'react-native';
 import type {ExportFile, Files, PickedFile} from '../types';
+import {createId} from './createId';
 
 /** Info.plist declares a type for each of these extensions. */
 const FILE_EXTENSIONS = {
@@ -30,11 +32,21 @@ function getTypeIdentifier(extension: string): string {
   return UTType ?? types.allFiles;
 }
 
-function createPickedFile(response: DocumentPickerResponse): PickedFile {
+function getTemporaryDirectory(): string {
+  return TemporaryDirectoryPath.replace(/\/$/, '');
+}
+
+async function createPickedFile(
+  response: DocumentPickerResponse,
+): Promise<PickedFile> {
   // react-native-fs removes the scheme but does not percent-decode.
-  const path = decodeURIComponent(response.uri);
+  const inboxPath = decodeURIComponent(response.uri);
+  // iOS empties the picker's inbox after about 60 s, and a long import or
+  // restore reads for longer. It purges the rest of tmp only between launches.
+  const path = `${getTemporaryDirectory()}/${createId()}`;
+  await moveFile(inboxPath, path);
   return {
-    name: response.name ?? path.slice(path.lastIndexOf('/') + 1),
+    name: response.name ?? inboxPath.slice(inboxPath.lastIndexOf('/') + 1),
     sizeBytes: response.size ?? 0,
     async readBytes(offset, length) {
       // react-native-fs reads to the end of the file when `length` is 0.
@@ -54,7 +66,7 @@ async function pickFiles(kind: 'activities' | 'backup'): Promise<PickedFile[]> {
       type: FILE_EXTENSIONS[kind].map(getTypeIdentifier),
       allowMultiSelection: kind === 'activities',
     });
-    return responses.map(createPickedFile);
+    return await Promise.all(responses.map(createPickedFile));
   } catch (error) {
     if (
       isErrorWithCode(error) &&
@@ -67,7 +79,7 @@ async function pickFiles(kind: 'activities' | 'backup'): Promise<PickedFile[]> {
 }
 
 async function createExportFile(fileName: string): Promise<ExportFile> {
-  const directory = TemporaryDirectoryPath.replace(/\/$/, '');
+  const directory = getTemporaryDirectory();
   const path = `${directory}/${fileName}`;
   const url = `file://${encodeURI(directory)}/${encodeURIComponent(fileName)}`;
   await writeFile(path, '', 'utf8');

@@ -22,9 +22,18 @@ export function startSpeechPlayback(text: string, volume: number): Playback {
     }
   }
 
+  function stopUtterance(): void {
+    if (isSpeaking) {
+      Speech.stop();
+      resolveUtterance();
+    }
+  }
+
   const subscriptions = [
     Speech.onFinish(handleEnd),
     Speech.onStopped(handleEnd),
+    // Only iOS pauses an utterance, as for a call. It must not resume later.
+    Speech.onPause(stopUtterance),
   ];
   const utterance = new Promise<void>((resolve, reject) => {
     resolveUtterance = resolve;
@@ -38,11 +47,6 @@ export function startSpeechPlayback(text: string, volume: number): Playback {
       isSpeaking = false;
       subscriptions.forEach(subscription => subscription.remove());
     }),
-    stop() {
-      if (isSpeaking) {
-        Speech.stop();
-        resolveUtterance();
-      }
-    },
+    stop: stopUtterance,
   };
 }

@@ -1,4 +1,5 @@
 import type {Region} from 'react-native-maps';
+import {wrapLongitude} from '../../../domain/geo';
 import type {Position} from '../../../domain/models';
 
 /** About 220 m, so that the first metres of a run still show some streets. */
@@ -6,10 +7,6 @@ const MIN_SPAN_DEGREES = 0.002;
 
 /** Leaves a margin for the markers and Google's logo. */
 const SPAN_SCALE = 1.4;
-
-function wrapLongitude(degrees: number): number {
-  return ((degrees + 540) % 360) - 180;
-}
 
 function getRange(values: number[]): {center: number; span: number} {
   const min = Math.min(...values);
