@@ -8,7 +8,13 @@ import type {ResetOptions} from './types';
 export async function seedStorage(
   keyValueStore: KeyValueStore,
   wallTimeMs: number,
-  {runs = [], shadows = [], settings, hasSampleHistory}: ResetOptions,
+  {
+    runs = [],
+    shadows = [],
+    unfinishedRun,
+    settings,
+    hasSampleHistory,
+  }: ResetOptions,
 ): Promise<void> {
   const clock: Clock = {...systemClock, getWallTimeMs: () => wallTimeMs};
   const sampleHistory = hasSampleHistory
@@ -30,6 +36,11 @@ export async function seedStorage(
     if (!(await repository.loadRun(run.summary.id))) {
       await repository.commitFinishedRun(run);
     }
+  }
+  if (unfinishedRun) {
+    await repository
+      .createCheckpointWriter(unfinishedRun.header)
+      .writeCheckpoint('recording', unfinishedRun.samples);
   }
   if (settings) {
     await repository.updateSettings(settings);

@@ -1,5 +1,10 @@
 import type {StoreApi} from 'zustand/vanilla';
-import type {RunRecord, Settings, ShadowRecord} from '../../src/domain/models';
+import type {
+  RunCheckpoint,
+  RunRecord,
+  Settings,
+  ShadowRecord,
+} from '../../src/domain/models';
 import type {
   KeyValueStore,
   LocationAccess,
@@ -67,6 +72,8 @@ export interface ResetOptions {
   /** Each race is added to its Shadow's wins or losses. */
   runs?: RunRecord[];
   shadows?: ShadowRecord[];
+  /** Makes the app offer "Recover run?". */
+  unfinishedRun?: Pick<RunCheckpoint, 'header' | 'samples'>;
   settings?: Partial<Settings>;
   hasSampleHistory?: boolean;
 }

@@ -64,7 +64,7 @@ export const HISTORY_SCENARIOS: Scenario[] = [
       await captureScreen('empty');
       await launchApp({runs: createExtremeRecords().runs});
       await tapControl('History');
-      await tapControl(/Win/);
+      await tapControl(/, Win,/);
       await captureScreen('result-deleted-shadow');
       await launchApp({runs: [createRun('damaged', 3, {})]});
       await corruptKey(`${RUN_DETAIL_PREFIX}damaged`);

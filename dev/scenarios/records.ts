@@ -28,12 +28,14 @@ export function createRun(
 }
 
 /** A constant speed lets a scenario set the gap exactly. */
-export function createSteadyShadow(
-  name: string,
-  totalMeters: number,
-): ShadowRecord {
+export function createSteadyShadow(totalMeters: number): ShadowRecord {
   return createPaceShadow(
-    {id: 'steady', name, character: 'rival', createdAt: SCENARIO_TIME},
+    {
+      id: 'steady',
+      name: 'Morning',
+      character: 'rival',
+      createdAt: SCENARIO_TIME,
+    },
     totalMeters,
     totalMeters / SHADOW_SPEED_METERS_PER_SECOND,
   );
@@ -69,6 +71,6 @@ export function createExtremeRecords(): {
   });
   return {
     runs: [sourceRun, race],
-    shadows: [{...shadow, summary: {...shadow.summary, wins: 128, losses: 64}}],
+    shadows: [{...shadow, summary: {...shadow.summary, wins: 127, losses: 64}}],
   };
 }

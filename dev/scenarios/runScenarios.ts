@@ -1,18 +1,17 @@
-import type {Settings} from '../../src/domain/models';
 import {
   createSteadyShadow,
-  LONGEST_NAME,
+  createExtremeRecords,
   SHADOW_SPEED_METERS_PER_SECOND,
 } from './records';
 import type {Driver, Scenario} from './types';
 
 async function startRace(
   {launchApp, tapControl}: Driver,
-  {name = 'Morning', meters = 5000, settings = {} as Partial<Settings>} = {},
+  shadowMeters = 5000,
 ): Promise<void> {
   await launchApp({
-    shadows: [createSteadyShadow(name, meters)],
-    settings: {selectedShadowId: 'steady', ...settings},
+    shadows: [createSteadyShadow(shadowMeters)],
+    settings: {selectedShadowId: 'steady'},
     controls: {speedMetersPerSecond: SHADOW_SPEED_METERS_PER_SECOND},
   });
   await tapControl('Start run');
@@ -20,14 +19,14 @@ async function startRace(
 
 /** Runs for `seconds` at the speed that changes the gap by `meters`. */
 async function changeGap(
-  {preview}: Driver,
+  {preview, advanceLocked}: Driver,
   meters: number,
   seconds: number,
 ): Promise<void> {
   await preview.setControls({
     speedMetersPerSecond: SHADOW_SPEED_METERS_PER_SECOND + meters / seconds,
   });
-  await preview.advanceTime(seconds);
+  await advanceLocked(seconds);
 }
 
 async function pressFinish({page}: Driver): Promise<void> {
@@ -95,20 +94,23 @@ export const RUN_SCENARIOS: Scenario[] = [
   {
     name: 'race-extreme',
     isMain: true,
-    async runScenario(driver) {
-      await startRace(driver, {
-        name: LONGEST_NAME,
-        meters: 100_000,
-        settings: {lastEndMode: 'distance', lastTargetMeters: 100_000},
+    async runScenario({preview, launchApp, tapControl, captureScreen}) {
+      const {runs, shadows} = createExtremeRecords();
+      const {summary, samples} = runs[1];
+      await launchApp({
+        shadows,
+        unfinishedRun: {header: summary, samples: samples.slice(0, -3)},
       });
-      await changeGap(driver, 1400, 4000);
-      await driver.captureScreen('four-digit-gap');
+      await captureScreen('recovery');
+      await tapControl('Resume');
+      await preview.advanceTime(25);
+      await captureScreen('active');
     },
   },
   {
     name: 'race-beaten',
     async runScenario(driver) {
-      await startRace(driver, {meters: 600});
+      await startRace(driver, 600);
       await changeGap(driver, 50, 200);
       await driver.captureScreen('active');
     },
@@ -125,7 +127,7 @@ export const RUN_SCENARIOS: Scenario[] = [
       await preview.advanceTime(5);
       await captureScreen('waiting-for-gps');
       await preview.setControls({hasGpsOutage: false});
-      await preview.advanceTime(700);
+      await driver.advanceLocked(700);
       await captureScreen('active');
       await page.getByRole('button', {name: 'Finish run'}).click();
       await captureScreen('short-tap');

@@ -108,10 +108,16 @@ export const SETUP_SCENARIOS: Scenario[] = [
   {
     name: 'recovery',
     isMain: true,
-    async runScenario({preview, launchApp, tapControl, captureScreen}) {
+    async runScenario({
+      preview,
+      launchApp,
+      tapControl,
+      advanceLocked,
+      captureScreen,
+    }) {
       await launchApp();
       await tapControl('Start run');
-      await preview.advanceTime(400);
+      await advanceLocked(400);
       await preview.relaunchApp();
       await captureScreen('prompt');
       await tapControl('Discard');

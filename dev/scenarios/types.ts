@@ -9,6 +9,8 @@ export interface Driver {
   launchApp(options?: ResetOptions): Promise<void>;
   /** Taps the visible control whose accessible name matches. */
   tapControl(name: string | RegExp): Promise<void>;
+  /** Advances time with the phone locked, which renders nothing per fix. */
+  advanceLocked(seconds: number): Promise<void>;
   swipeLeft(name: RegExp): Promise<void>;
   scrollDown(pixels: number): Promise<void>;
   /** Saves the screen in the light and the dark appearance. */

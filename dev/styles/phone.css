@@ -91,6 +91,7 @@ div:has(> input[role='switch']) {
     width: 27px !important;
     height: 27px !important;
     margin: 0 !important;
+    transform: none !important;
     background: #fff !important;
     box-shadow: 0 2px 4px #0003 !important;
   }

@@ -4,7 +4,7 @@
   position: absolute !important;
   inset: auto 0 0;
   max-height: calc(100% - var(--inset-top) - 10px);
-  padding-bottom: calc(var(--inset-bottom) + 20px) !important;
+  padding-bottom: var(--inset-bottom) !important;
   overflow-y: auto;
   border-radius: 28px 28px 0 0;
 

@@ -50,6 +50,11 @@ export function createDriver(
       await findControl(page, name).click();
       await page.waitForTimeout(RENDER_DELAY_MS);
     },
+    async advanceLocked(seconds) {
+      await preview.setControls({isLocked: true});
+      await preview.advanceTime(seconds);
+      await preview.setControls({isLocked: false});
+    },
     swipeLeft: name => swipeLeft(page, name),
     async scrollDown(pixels) {
       await page.mouse.move(10, 300);

@@ -6,8 +6,9 @@ import {AppText} from './AppText';
 import {Card} from './Card';
 import {Icon, type IconName} from './Icon';
 import {Fill, Row} from './Row';
+import {useAnnouncement} from './useAnnouncement';
 
-export const BANNER_COLORS = {
+const BANNER_COLORS = {
   info: {fill: 'card', icon: 'runner'},
   success: {fill: 'card', icon: 'win'},
   warning: {fill: 'warningSurface', icon: 'warning'},
@@ -20,6 +21,8 @@ export interface BannerProps extends PropsWithChildren {
   message?: string;
   /** A control at the trailing edge. `children` go below the text. */
   trailing?: ReactNode;
+  /** For a banner that reports an event, not a lasting state. */
+  isAnnounced?: boolean;
 }
 
 export function Banner({
@@ -28,10 +31,12 @@ export function Banner({
   title,
   message,
   trailing,
+  isAnnounced = false,
   children,
 }: BannerProps): ReactNode {
   const {colors} = useTheme();
   const backgroundColor = colors[BANNER_COLORS[tone].fill];
+  useAnnouncement(isAnnounced ? `${title}. ${message ?? ''}` : null);
   return (
     <Card style={[styles.banner, {backgroundColor}]}>
       <Row>

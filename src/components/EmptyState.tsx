@@ -21,7 +21,7 @@ export function EmptyState({
   message,
   children,
 }: EmptyStateProps): ReactNode {
-  const height = useIsCompactWindow() ? 140 : 190;
+  const height = useIsCompactWindow() ? 140 : 224;
   return (
     <View style={styles.state}>
       <SpotIllustration name={illustration} height={height} />

@@ -89,6 +89,6 @@ export function GroupLabel({children}: PropsWithChildren): ReactNode {
 
 const styles = StyleSheet.create({
   bar: {minHeight: 52, marginBottom: 4, paddingHorizontal: layout.margin},
-  section: {justifyContent: 'space-between', flexWrap: 'wrap', rowGap: 0},
+  section: {justifyContent: 'space-between', flexWrap: 'wrap'},
   groupLabel: {marginTop: 6, marginBottom: -4},
 });

@@ -98,7 +98,7 @@ export function SwitchRow({
   return (
     <ListRow {...rowProps}>
       <Switch
-        aria-label={rowProps.title}
+        accessibilityLabel={rowProps.title}
         value={value}
         disabled={isDisabled}
         onValueChange={onChange}

@@ -15,7 +15,7 @@ const MIN_UNIT_SIZE = 13;
 /** The mean character width of the number font, as a fraction of its size. */
 const CHARACTER_WIDTH_RATIO = 0.5;
 const UNIT_CHARACTER_WIDTH = 8;
-const METRIC_GAP = 10;
+const METRIC_GAP = 13;
 
 interface NumberTextProps {
   value: string;
@@ -113,12 +113,13 @@ export function getRunMetrics(
   meters: number,
   seconds: number,
   units: Units,
+  paceLabel = 'Pace',
 ): MetricValue[] {
   return [
     {label: 'Distance', value: formatDistance(meters, units), unit: units},
     {label: 'Time', value: formatDuration(seconds)},
     {
-      label: 'Pace',
+      label: paceLabel,
       value: formatPace(meters, seconds, units),
       unit: `/${units}`,
     },
@@ -127,7 +128,7 @@ export function getRunMetrics(
 
 const styles = StyleSheet.create({
   // Without spacing, the font joins two hyphens into one bar.
-  unknown: {letterSpacing: 1.5},
+  unknown: {letterSpacing: 0.6},
   unit: {letterSpacing: 0},
   row: {flexDirection: 'row', gap: METRIC_GAP},
   metric: {flexGrow: 1, flexShrink: 1, alignItems: 'center'},

@@ -6,6 +6,7 @@ import {fonts} from '../theme/typography';
 import {useTheme} from '../theme/useTheme';
 import {AppText} from './AppText';
 import {useCardSurface} from './Card';
+import {FieldError} from './FieldError';
 import {GroupLabel} from './Headers';
 import {Row} from './Row';
 
@@ -54,11 +55,7 @@ export function NameField({
           {`${getNameLength(value)}/${MAX_NAME_LENGTH}`}
         </AppText>
       </Row>
-      {error && (
-        <AppText role="alert" variant="captionStrong" color="loss">
-          {error}
-        </AppText>
-      )}
+      {error && <FieldError message={error} />}
     </>
   );
 }

@@ -6,6 +6,10 @@ import {AppText} from './AppText';
 import {NumberText} from './Metric';
 import {Row} from './Row';
 
+export function formatRecord({wins, losses}: ShadowSummary): string {
+  return `${wins}–${losses}`;
+}
+
 export function describeRecord({wins, losses}: ShadowSummary): string {
   return `won ${wins}, lost ${losses}`;
 }
@@ -17,9 +21,10 @@ interface RaceRecordProps {
 
 /** The runner's wins and losses: "3–1". */
 export function RaceRecord({shadow, size}: RaceRecordProps): ReactNode {
+  const text = formatRecord(shadow);
   return (
     <View>
-      <NumberText value={`${shadow.wins}–${shadow.losses}`} size={size} />
+      <NumberText value={text} size={text.length > 4 ? size * 0.75 : size} />
     </View>
   );
 }

@@ -12,7 +12,7 @@ export function Row({
   style,
   ...viewProps
 }: RowProps): ReactNode {
-  return <View style={[styles.row, {gap}, style]} {...viewProps} />;
+  return <View style={[styles.row, {columnGap: gap}, style]} {...viewProps} />;
 }
 
 /** Takes the remaining space of a row or column. */

@@ -1,4 +1,4 @@
-import type {PropsWithChildren, ReactNode} from 'react';
+import {useState, type PropsWithChildren, type ReactNode} from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -9,8 +9,7 @@ import {
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {layout} from '../theme/layout';
-import {useTheme} from '../theme/useTheme';
-import {Gradient} from './Gradient';
+import {BackgroundCover, Gradient} from './Gradient';
 
 const FOOTER_FADE_HEIGHT = 20;
 
@@ -44,34 +43,49 @@ export function useContentStyle(
 
 interface ScreenProps extends PropsWithChildren {
   header?: ReactNode;
-  /** Stays above the home indicator and the keyboard. */
+  /** Stays above the home indicator. */
   footer?: ReactNode;
+  /** Only for a screen with a text field: keyboard events reach every screen. */
+  avoidsKeyboard?: boolean;
 }
 
-export function Screen({header, footer, children}: ScreenProps): ReactNode {
-  const {colors} = useTheme();
-  const paddingTop = useSafeAreaInsets().top;
+function Footer({children}: PropsWithChildren): ReactNode {
   const paddingBottom = useBottomMargin() + 4;
+  const [top, setTop] = useState<number | null>(null);
   return (
-    <View style={[styles.fill, {paddingTop}]}>
-      <Gradient from="backgroundStart" to="backgroundEnd" />
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        {header}
+    <>
+      {top !== null && (
+        <BackgroundCover
+          top={top - FOOTER_FADE_HEIGHT}
+          fadeHeight={FOOTER_FADE_HEIGHT}
+        />
+      )}
+      <View
+        onLayout={event => setTop(event.nativeEvent.layout.y)}
+        style={[styles.footer, {paddingBottom}]}>
         {children}
-        {footer && (
-          <View
-            style={[
-              styles.footer,
-              {paddingBottom, backgroundColor: colors.backgroundEnd},
-            ]}>
-            <View style={styles.footerFade}>
-              <Gradient kind="fadeIn" from="backgroundEnd" to="backgroundEnd" />
-            </View>
-            {footer}
-          </View>
-        )}
-      </KeyboardAvoidingView>
-    </View>
+      </View>
+    </>
+  );
+}
+
+export function Screen({
+  header,
+  footer,
+  avoidsKeyboard = false,
+  children,
+}: ScreenProps): ReactNode {
+  const paddingTop = useSafeAreaInsets().top;
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={avoidsKeyboard}
+      style={[styles.fill, {paddingTop}]}>
+      <Gradient from="backgroundStart" to="backgroundEnd" />
+      {header}
+      {children}
+      {footer && <Footer>{footer}</Footer>}
+    </KeyboardAvoidingView>
   );
 }
 
@@ -80,15 +94,14 @@ interface ScrollScreenProps extends ScreenProps {
 }
 
 export function ScrollScreen({
-  header,
-  footer,
   hasTabBar = false,
   children,
+  ...screenProps
 }: ScrollScreenProps): ReactNode {
-  const bottomElement = footer ? 'footer' : 'homeIndicator';
+  const bottomElement = screenProps.footer ? 'footer' : 'homeIndicator';
   const contentStyle = useContentStyle(hasTabBar ? 'tabBar' : bottomElement);
   return (
-    <Screen header={header} footer={footer}>
+    <Screen {...screenProps}>
       <ScrollView
         contentContainerStyle={contentStyle}
         keyboardDismissMode="on-drag"
@@ -102,12 +115,4 @@ export function ScrollScreen({
 const styles = StyleSheet.create({
   fill: {flex: 1},
   footer: {gap: 8, paddingHorizontal: layout.margin, paddingTop: 4},
-  footerFade: {
-    position: 'absolute',
-    top: -FOOTER_FADE_HEIGHT,
-    left: 0,
-    right: 0,
-    height: FOOTER_FADE_HEIGHT,
-    pointerEvents: 'none',
-  },
 });

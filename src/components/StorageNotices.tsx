@@ -50,7 +50,7 @@ export function UnreadableRecordsBanner(): ReactNode {
         tone="warning"
         icon="file-alert"
         title={`${formatCount(recordCount, 'saved item')} couldn’t be read`}
-        message="Nothing was deleted, and everything else is here."
+        message="Everything else is still here."
       />
     )
   );

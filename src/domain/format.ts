@@ -114,3 +114,11 @@ export function formatDistanceTimePace(
 export function formatHeadStart(shadowDelaySeconds: number): string {
   return shadowDelaySeconds === 0 ? 'None' : `${shadowDelaySeconds} s`;
 }
+
+/** "14 s faster", "3 s slower" or "Same time" */
+export function formatTimeGain(gainedSeconds: number): string {
+  if (Math.round(Math.abs(gainedSeconds)) === 0) {
+    return 'Same time';
+  }
+  return `${formatTimeDifference(gainedSeconds)} ${gainedSeconds > 0 ? 'faster' : 'slower'}`;
+}

@@ -7,7 +7,12 @@ import {
 } from './format';
 import {METERS_PER_UNIT} from './units';
 import type {Character, ShadowSummary, Units} from './models';
-import type {RaceStatus, RunStatus, TargetProgress} from './runStatus';
+import {
+  isTimeAdvancing,
+  type RaceStatus,
+  type RunStatus,
+  type TargetProgress,
+} from './runStatus';
 
 export type GapBand = 'far' | 'near30' | 'near20' | 'near10';
 
@@ -100,13 +105,12 @@ export function createProgressPayload(input: {
 }): ProgressPayload {
   const {status, shadow, units, wallTimeMs} = input;
   const {phase, movingSeconds, distanceMeters, race, progress} = status;
-  const isTimeAdvancing = phase === 'running' || phase === 'stopped';
   return {
     title: shadow?.name ?? 'Free run',
     character: shadow?.character ?? null,
     statusText: getStatusText(status),
     timeText: formatDuration(movingSeconds),
-    timerStartMs: isTimeAdvancing
+    timerStartMs: isTimeAdvancing(phase)
       ? Math.round(wallTimeMs - movingSeconds * 1000)
       : null,
     distanceText: formatDistance(distanceMeters, units),

@@ -10,6 +10,10 @@ export type RunPhase =
   | 'autoPaused'
   | 'paused';
 
+export function isTimeAdvancing(phase: RunPhase): boolean {
+  return phase === 'running' || phase === 'stopped';
+}
+
 export interface RaceStatus {
   /** Positive when the runner is ahead. */
   gapMeters: number;

@@ -1,8 +1,8 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {AppText} from '../components/AppText';
-import {Gradient} from '../components/Gradient';
+import {BackgroundCover} from '../components/Gradient';
 import {Icon, type IconName} from '../components/Icon';
 import {useBottomMargin} from '../components/Screen';
 import {Touchable} from '../components/Touchable';
@@ -22,16 +22,14 @@ export function FloatingTabBar({
 }: BottomTabBarProps): ReactNode {
   const {colors} = useTheme();
   const bottom = useBottomMargin();
+  const windowHeight = useWindowDimensions().height;
 
   return (
     <>
-      {/* Hides the content that scrolls below the bar. */}
-      <View style={[styles.backdrop, {height: bottom + layout.tabBarHeight}]}>
-        <View style={styles.fade}>
-          <Gradient kind="fadeIn" from="backgroundEnd" to="backgroundEnd" />
-        </View>
-        <View style={{height: bottom, backgroundColor: colors.backgroundEnd}} />
-      </View>
+      <BackgroundCover
+        top={windowHeight - bottom - layout.tabBarHeight}
+        fadeHeight={layout.tabBarHeight - 8}
+      />
       <View
         role="tablist"
         style={[
@@ -80,14 +78,6 @@ export function FloatingTabBar({
 }
 
 const styles = StyleSheet.create({
-  backdrop: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    pointerEvents: 'none',
-  },
-  fade: {flex: 1},
   bar: {
     position: 'absolute',
     left: 16,

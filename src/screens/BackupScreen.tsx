@@ -32,6 +32,7 @@ function BackupStatus({state}: {state: BackupState}): ReactNode {
     case 'failed':
       return (
         <Banner
+          isAnnounced
           tone="warning"
           icon="alert"
           title="That didn’t work"
@@ -41,6 +42,7 @@ function BackupStatus({state}: {state: BackupState}): ReactNode {
     case 'written':
       return state.skippedCount === 0 ? (
         <Banner
+          isAnnounced
           tone="success"
           icon="check-circle"
           title="Backup created"
@@ -48,6 +50,7 @@ function BackupStatus({state}: {state: BackupState}): ReactNode {
         />
       ) : (
         <Banner
+          isAnnounced
           tone="warning"
           icon="file-alert"
           title="Backup created"
@@ -57,6 +60,7 @@ function BackupStatus({state}: {state: BackupState}): ReactNode {
     case 'restored':
       return (
         <Banner
+          isAnnounced
           tone="success"
           icon="check-circle"
           title="Backup restored"
@@ -102,7 +106,7 @@ export function BackupScreen(): ReactNode {
         </>
       }>
       <EmptyState
-        illustration="file"
+        illustration="backup"
         title="Take it all with you"
         message="Your runs live only on this iPhone. One file holds every run, Shadow and setting. Restoring it never removes anything or replaces newer changes."
       />

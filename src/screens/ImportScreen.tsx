@@ -9,6 +9,7 @@ import {BackHeader, SectionHeader} from '../components/Headers';
 import {Icon, type IconName} from '../components/Icon';
 import {Fill, Row} from '../components/Row';
 import {Screen, ScrollScreen, useContentStyle} from '../components/Screen';
+import {showErrorToast} from '../components/Toasts';
 import {Touchable} from '../components/Touchable';
 import {TransferCard} from '../components/TransferCard';
 import {useTasks} from '../contexts/TasksContext';
@@ -92,6 +93,17 @@ export function ImportScreen(): ReactNode {
 
   useEffect(() => importer.clearResults, [importer]);
 
+  function chooseFiles(): void {
+    importer
+      .importActivities()
+      .catch(() =>
+        showErrorToast(
+          'Couldn’t open those files',
+          'If they are in iCloud, download them in the Files app first.',
+        ),
+      );
+  }
+
   if (files.length === 0) {
     return (
       <ScrollScreen
@@ -104,12 +116,12 @@ export function ImportScreen(): ReactNode {
             <Button
               label="Choose files"
               isBusy={isRunning}
-              onPress={importer.importActivities}
+              onPress={chooseFiles}
             />
           </>
         }>
         <EmptyState
-          illustration="file"
+          illustration="import"
           title="Bring your best runs"
           message="Export runs from Strava, Garmin or Apple Health to the Files app, then choose them here. Any of them can become a Shadow."
         />
@@ -128,10 +140,7 @@ export function ImportScreen(): ReactNode {
             onPress={importer.cancelImport}
           />
         ) : (
-          <Button
-            label="Choose more files"
-            onPress={importer.importActivities}
-          />
+          <Button label="Choose more files" onPress={chooseFiles} />
         )
       }>
       <FlatList

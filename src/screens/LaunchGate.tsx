@@ -17,7 +17,7 @@ export function LaunchGate({children}: PropsWithChildren): ReactNode {
     return (
       <ScrollScreen>
         <EmptyState
-          illustration="file"
+          illustration="fileAlert"
           title="Couldn’t open your runs"
           message="Nothing was changed. Check that your iPhone has free space, then try again.">
           <Button label="Try again" onPress={launchApp} />
@@ -29,7 +29,7 @@ export function LaunchGate({children}: PropsWithChildren): ReactNode {
     return (
       <ScrollScreen>
         <EmptyState
-          illustration="file"
+          illustration="fileAlert"
           title="Update Yesterpace"
           message="Your runs were saved by a newer version. They are safe, and will open once you update the app."
         />

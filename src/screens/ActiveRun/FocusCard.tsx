@@ -8,7 +8,11 @@ import {useIsCompactWindow} from '../../components/Screen';
 import {useUnits} from '../../contexts/useSettings';
 import {formatDistance, formatSigned} from '../../domain/format';
 import {getGapBand, type GapBand} from '../../domain/progressPayload';
-import type {RaceStatus, RunStatus} from '../../domain/runStatus';
+import {
+  isTimeAdvancing,
+  type RaceStatus,
+  type RunStatus,
+} from '../../domain/runStatus';
 import type {ColorName} from '../../theme/colors';
 import {useTheme} from '../../theme/useTheme';
 import {getGapCaption} from './gapCaption';
@@ -22,9 +26,15 @@ const BAND_COLORS: Record<GapBand, ColorName> = {
   near10: 'band10',
 };
 
-function Gap({race, size}: {race: RaceStatus; size: number}): ReactNode {
+interface GapProps {
+  race: RaceStatus;
+  isPaused: boolean;
+  size: number;
+}
+
+function Gap({race, isPaused, size}: GapProps): ReactNode {
   const gapText = formatSigned(race.gapMeters);
-  const {title, detail} = getGapCaption(race);
+  const {title, detail} = getGapCaption(race, isPaused);
   const band = race.headStartRemainingSeconds > 0 ? 'far' : getGapBand(race);
   return (
     <>
@@ -84,7 +94,11 @@ export function FocusCard({status}: {status: RunStatus}): ReactNode {
   return (
     <Card style={[styles.card, {backgroundColor: colors.hero}]}>
       {status.race ? (
-        <Gap race={status.race} size={size} />
+        <Gap
+          race={status.race}
+          isPaused={!isTimeAdvancing(status.phase)}
+          size={size}
+        />
       ) : (
         <Distance meters={status.distanceMeters} size={size} />
       )}

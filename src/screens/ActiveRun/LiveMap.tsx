@@ -1,5 +1,7 @@
 import {memo, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {Card} from '../../components/Card';
+import {SpotIllustration} from '../../components/illustrations/SpotIllustration';
 import {RouteMap} from '../../components/RouteMap';
 import {useMeasuredSize} from '../../components/useMeasuredSize';
 import type {Position} from '../../domain/models';
@@ -34,13 +36,22 @@ export const LiveMap = memo(function MemoizedLiveMap({
   ];
   return (
     <View onLayout={onLayout} style={styles.area}>
-      {height >= MIN_MAP_HEIGHT && route.length > 0 && (
-        <RouteMap route={route} markers={markers} />
-      )}
+      {height >= MIN_MAP_HEIGHT &&
+        (route.length > 0 ? (
+          <RouteMap route={route} markers={markers} />
+        ) : (
+          <Card style={styles.searching}>
+            <SpotIllustration
+              name="location"
+              height={Math.min(height - 24, 150)}
+            />
+          </Card>
+        ))}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   area: {flex: 1},
+  searching: {...StyleSheet.absoluteFill, justifyContent: 'center', padding: 0},
 });

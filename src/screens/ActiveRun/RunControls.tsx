@@ -17,7 +17,7 @@ import {Row} from '../../components/Row';
 import {useIsCompactWindow} from '../../components/Screen';
 import {Touchable} from '../../components/Touchable';
 import {useTasks} from '../../contexts/TasksContext';
-import type {RunPhase} from '../../domain/runStatus';
+import type {RunStatus} from '../../domain/runStatus';
 
 export const RUN_TOUCH_TARGET = 70;
 const FINISH_HOLD_MS = 1000;
@@ -130,14 +130,17 @@ function TapControl({label, icon, size, onPress}: TapControlProps): ReactNode {
   );
 }
 
-export function RunControls({phase}: {phase: RunPhase}): ReactNode {
+export function RunControls({status}: {status: RunStatus}): ReactNode {
   const {recorder} = useTasks();
   const size = useIsCompactWindow() ? RUN_TOUCH_TARGET + 2 : 88;
+  const {phase} = status;
+  // A recovered run also waits for GPS, but has a distance to finish with.
+  const hasNotStarted = phase === 'waitingForGps' && status.movingSeconds === 0;
   const isPaused = phase === 'paused' || phase === 'autoPaused';
 
   return (
     <Row gap={0} style={styles.controls}>
-      {phase === 'waitingForGps' ? (
+      {hasNotStarted ? (
         <TapControl
           label="Cancel"
           icon="close"

@@ -23,7 +23,7 @@ import {usePermissions} from '../../contexts/usePermissions';
 import {useUnits} from '../../contexts/useSettings';
 import {formatDuration, formatPace} from '../../domain/format';
 import type {Units} from '../../domain/models';
-import type {RunStatus} from '../../domain/runStatus';
+import {isTimeAdvancing, type RunStatus} from '../../domain/runStatus';
 import type {ActiveRun, GpsSignal} from '../../tasks/types';
 import {layout} from '../../theme/layout';
 import {FocusCard} from './FocusCard';
@@ -43,6 +43,7 @@ function getMetrics(status: RunStatus, units: Units): MetricValue[] {
     status.distanceMeters,
     status.movingSeconds,
     units,
+    'Average',
   );
   const currentPaceText = formatPace(
     status.currentSpeedMetersPerSecond,
@@ -50,8 +51,8 @@ function getMetrics(status: RunStatus, units: Units): MetricValue[] {
     units,
   );
   const paces = [
-    {...averagePace, value: currentPaceText},
-    {...averagePace, label: 'Average'},
+    {...averagePace, label: 'Pace', value: currentPaceText},
+    averagePace,
   ];
   // In a free run the distance is on the navy card.
   return status.race ? [distance, ...paces] : paces;
@@ -64,7 +65,6 @@ export function RunDashboard({run}: {run: ActiveRun}): ReactNode {
   const isCompact = useIsCompactWindow();
   const paddingBottom = useBottomMargin() + (isCompact ? 0 : layout.gap);
   const timeText = formatDuration(status.movingSeconds);
-  const isAdvancing = status.phase === 'running' || status.phase === 'stopped';
   const timeSize = (isCompact ? 76 : 96) * (timeText.length > 7 ? 0.9 : 1);
 
   useEffect(() => {
@@ -105,7 +105,7 @@ export function RunDashboard({run}: {run: ActiveRun}): ReactNode {
           <NumberText
             value={timeText}
             size={timeSize}
-            color={isAdvancing ? 'text' : 'secondaryText'}
+            color={isTimeAdvancing(status.phase) ? 'text' : 'secondaryText'}
           />
           <AppText
             variant="label"
@@ -129,7 +129,7 @@ export function RunDashboard({run}: {run: ActiveRun}): ReactNode {
             shadowPosition={run.shadowPosition}
           />
         </View>
-        <RunControls phase={status.phase} />
+        <RunControls status={status} />
       </View>
     </Screen>
   );

@@ -69,6 +69,7 @@ export function RunNotice({run}: {run: ActiveRun}): ReactNode {
   if (blockedAccess) {
     return (
       <Banner
+        isAnnounced
         tone="warning"
         icon="map-marker-off"
         title={
@@ -84,5 +85,5 @@ export function RunNotice({run}: {run: ActiveRun}): ReactNode {
     );
   }
   const notice = getNotice(run);
-  return notice && <Banner {...notice} />;
+  return notice && <Banner isAnnounced {...notice} />;
 }

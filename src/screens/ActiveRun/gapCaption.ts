@@ -8,7 +8,7 @@ export interface GapCaption {
 
 const BAND_TITLES = ['ahead', 'ahead', 'closing in', 'right behind you'];
 
-export function getGapCaption(race: RaceStatus): GapCaption {
+export function getGapCaption(race: RaceStatus, isPaused = false): GapCaption {
   if (race.isShadowBeaten) {
     return {title: 'Shadow beaten', detail: 'keep going'};
   }
@@ -20,7 +20,9 @@ export function getGapCaption(race: RaceStatus): GapCaption {
   }
   return {
     title:
-      Math.round(race.gapMeters) < 0 ? 'behind' : BAND_TITLES[race.beepCount],
+      Math.round(race.gapMeters) < 0
+        ? 'behind'
+        : BAND_TITLES[isPaused ? 0 : race.beepCount],
     detail:
       race.gapSeconds === null
         ? ''

@@ -1,7 +1,7 @@
 import {useState, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {AppText} from '../../components/AppText';
 import {Card, Divider} from '../../components/Card';
+import {FieldError} from '../../components/FieldError';
 import {GroupLabel} from '../../components/Headers';
 import {getRunMetrics, MetricRow} from '../../components/Metric';
 import {Row} from '../../components/Row';
@@ -66,13 +66,10 @@ export function CreatePaceShadowScreen(): ReactNode {
       <Card style={styles.card}>
         <MetricRow size={30} metrics={getRunMetrics(meters, seconds, units)} />
         {problem && (
-          <AppText
-            role="alert"
-            variant="captionStrong"
-            color="loss"
-            align="center">
-            {describeProblem(problem, units)}
-          </AppText>
+          <FieldError
+            align="center"
+            message={describeProblem(problem, units)}
+          />
         )}
         <Divider />
         <SegmentedControl

@@ -51,6 +51,7 @@ export function ShadowForm({
 
   return (
     <ScrollScreen
+      avoidsKeyboard
       header={
         <TitleHeader title={title}>
           <Button variant="text" label="Cancel" onPress={navigation.goBack} />

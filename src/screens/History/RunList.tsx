@@ -95,7 +95,8 @@ export function RunList(): ReactNode {
       ListFooterComponent={
         isLoadingRuns ? (
           <ActivityIndicator
-            aria-label="Loading older runs"
+            accessible
+            accessibilityLabel="Loading older runs"
             color={colors.primary}
           />
         ) : undefined

@@ -30,7 +30,7 @@ function WhileUsingBanner(): ReactNode {
     <Banner
       tone="warning"
       icon="cellphone-lock"
-      title="Location: While Using"
+      title="Location is set to While Using"
       message="Recording may stop when the screen locks."
       trailing={
         <IconButton

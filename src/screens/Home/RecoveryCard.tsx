@@ -35,17 +35,20 @@ export function RecoveryCard({run, canResume}: RecoveryCardProps): ReactNode {
   const units = useUnits();
   const shadow = useShadow(run.shadowId);
   const startText = formatDayAndTime(getRunDate(run), useToday());
-  const illustrationHeight = useIsCompactWindow() ? 90 : 150;
+  const illustrationHeight = useIsCompactWindow() ? 90 : 180;
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <SpotIllustration name="route" height={illustrationHeight} />
       <View style={styles.text}>
         <AppText role="heading" variant="heading" align="center">
           Recover run?
         </AppText>
         <AppText color="secondaryText" align="center">
-          {`Yesterpace closed during your ${shadow ? `race against ${shadow.name}` : 'run'}. ${startText}.`}
+          {`Yesterpace closed during your ${shadow ? `race against ${shadow.name}` : 'run'}.`}
+        </AppText>
+        <AppText variant="captionStrong" color="secondaryText" align="center">
+          {startText}
         </AppText>
       </View>
       <Divider />
@@ -78,6 +81,7 @@ export function RecoveryCard({run, canResume}: RecoveryCardProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  card: {flexGrow: 1, justifyContent: 'space-evenly'},
   text: {gap: 4},
   actions: {gap: 8, marginTop: 4, marginBottom: -6},
 });

@@ -1,5 +1,4 @@
 import {useState, type ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {ListGroup} from '../../components/ListRows';
 import {LocationBlockedCard} from '../../components/LocationBlockedCard';
@@ -55,9 +54,7 @@ export function LocationStep({position, onContinue}: StepProps): ReactNode {
       <ScrollScreen
         header={<StepIndicator {...position} />}
         footer={<Button variant="text" label="Not now" onPress={onContinue} />}>
-        <View style={styles.centered}>
-          <LocationBlockedCard access={blockedAccess} />
-        </View>
+        <LocationBlockedCard access={blockedAccess} />
       </ScrollScreen>
     );
   }
@@ -69,7 +66,7 @@ export function LocationStep({position, onContinue}: StepProps): ReactNode {
       message={
         access === 'always'
           ? 'Recording and signals continue while the screen is locked. GPS stops when your run ends.'
-          : 'Choose “Change to Always Allow” so that recording and signals continue while the screen is locked. GPS stops when your run ends.'
+          : 'With location set to Always, recording and signals continue while the screen is locked. GPS stops when your run ends.'
       }
       footer={
         <PromptButton
@@ -137,7 +134,3 @@ export function MapStep({position, onContinue}: StepProps): ReactNode {
     </SetupStep>
   );
 }
-
-const styles = StyleSheet.create({
-  centered: {flexGrow: 1, justifyContent: 'center'},
-});

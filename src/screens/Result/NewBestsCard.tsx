@@ -47,5 +47,5 @@ export function NewBestsCard({run}: {run: RunSummary}): ReactNode {
 
 const styles = StyleSheet.create({
   card: {paddingVertical: 10},
-  bests: {flexWrap: 'wrap', rowGap: 0},
+  bests: {flexWrap: 'wrap'},
 });

@@ -95,7 +95,12 @@ function Result({
       <Card>
         <MetricRow
           size={32}
-          metrics={getRunMetrics(run.distanceMeters, run.movingSeconds, units)}
+          metrics={getRunMetrics(
+            run.distanceMeters,
+            run.movingSeconds,
+            units,
+            'Average',
+          )}
         />
       </Card>
       <NewBestsCard run={run} />

@@ -44,7 +44,8 @@ export function ExportButton({run}: RunProps): ReactNode {
 
   return isBusy ? (
     <ActivityIndicator
-      aria-label="Exporting"
+      accessible
+      accessibilityLabel="Exporting"
       color={colors.primary}
       style={styles.spinner}
     />

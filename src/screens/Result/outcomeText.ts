@@ -1,7 +1,7 @@
 import {
   formatDistance,
   formatDistanceWithUnit,
-  formatTimeDifference,
+  formatTimeGain,
 } from '../../domain/format';
 import type {RaceComparison, RunSummary, Units} from '../../domain/models';
 
@@ -18,11 +18,7 @@ function describeTimeGain(
   units: Units,
 ): string {
   const distanceText = formatDistanceWithUnit(comparedMeters, units);
-  if (Math.round(gainedSeconds) === 0) {
-    return `Same time over ${distanceText}`;
-  }
-  const direction = gainedSeconds > 0 ? 'faster' : 'slower';
-  return `${formatTimeDifference(gainedSeconds)} ${direction} over ${distanceText}`;
+  return `${formatTimeGain(gainedSeconds)} over ${distanceText}`;
 }
 
 function describeGap(gapMeters: number, shadowName: string): string {

@@ -4,15 +4,18 @@ import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {useCardSurface} from '../../components/Card';
 import {BackHeader} from '../../components/Headers';
+import {ActionRow, ListGroup} from '../../components/ListRows';
 import {describeRun, RunRow} from '../../components/RunRow';
 import {Screen, useContentStyle} from '../../components/Screen';
 import {Touchable} from '../../components/Touchable';
+import {useDeletion} from '../../contexts/useDeletion';
 import {useUnits, useUpdateSettings} from '../../contexts/useSettings';
 import {useRacesByShadow, useShadow} from '../../contexts/useShadows';
 import {useToday} from '../../contexts/useToday';
+import {formatTimeGain} from '../../domain/format';
 import {formatDay} from '../../domain/formatDate';
 import {getRunDate} from '../../domain/localDate';
-import type {RunSummary} from '../../domain/models';
+import type {RunSummary, ShadowSummary} from '../../domain/models';
 import type {ScreenProps} from '../../navigation/types';
 import {useRootNavigation} from '../../navigation/useRootNavigation';
 import {ShadowOverview} from './ShadowOverview';
@@ -24,7 +27,7 @@ function RaceCard({run}: {run: RunSummary}): ReactNode {
   const row = {
     run,
     dayText: formatDay(getRunDate(run), useToday()),
-    heading: run.name,
+    heading: run.comparison && formatTimeGain(run.comparison.gainedSeconds),
   };
   return (
     <Touchable
@@ -33,6 +36,28 @@ function RaceCard({run}: {run: RunSummary}): ReactNode {
       style={surface}>
       <RunRow {...row} />
     </Touchable>
+  );
+}
+
+function DeleteRow({shadow}: {shadow: ShadowSummary}): ReactNode {
+  const navigation = useRootNavigation();
+  const {deleteShadow} = useDeletion();
+
+  async function deleteAndClose(): Promise<void> {
+    if (await deleteShadow(shadow)) {
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <ListGroup>
+      <ActionRow
+        isDestructive
+        icon="trash-can"
+        title="Delete Shadow"
+        onPress={deleteAndClose}
+      />
+    </ListGroup>
   );
 }
 
@@ -65,12 +90,13 @@ export function ShadowDetailScreen({
         initialNumToRender={4}
         renderItem={({item}) => <RaceCard run={item} />}
         ListHeaderComponent={<ShadowOverview shadow={shadow} races={races} />}
+        ListFooterComponent={<DeleteRow shadow={shadow} />}
         ListEmptyComponent={
           <Banner
             tone="info"
             icon="flag-checkered"
             title="No races to show"
-            message="Race this Shadow and your results appear here."
+            message="Your results will appear here."
           />
         }
       />

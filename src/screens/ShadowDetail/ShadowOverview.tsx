@@ -2,18 +2,17 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
 import {Card, Divider} from '../../components/Card';
 import {
   CHARACTER_PROFILES,
   CharacterAvatar,
 } from '../../components/CharacterAvatar';
 import {SectionHeader} from '../../components/Headers';
-import {ActionRow, ListGroup} from '../../components/ListRows';
 import {getRunMetrics, Metric, MetricRow} from '../../components/Metric';
-import {RecentResults} from '../../components/RaceRecord';
+import {formatRecord, RecentResults} from '../../components/RaceRecord';
 import {FinishedRouteMap} from '../../components/RouteMap';
 import {Fill, Row} from '../../components/Row';
-import {useDeletion} from '../../contexts/useDeletion';
 import {useUnits} from '../../contexts/useSettings';
 import {useShadowRecord} from '../../contexts/useShadows';
 import {getBestRace} from '../../domain/analysis/shadowHistory';
@@ -30,6 +29,8 @@ interface ShadowOverviewProps {
 
 function ProfileCard({shadow, races}: ShadowOverviewProps): ReactNode {
   const units = useUnits();
+  const navigation = useRootNavigation();
+  const params = {shadowId: shadow.id};
   const {name, tagline} = CHARACTER_PROFILES[shadow.character];
   return (
     <Card>
@@ -50,6 +51,20 @@ function ProfileCard({shadow, races}: ShadowOverviewProps): ReactNode {
         size={30}
         metrics={getRunMetrics(shadow.totalMeters, shadow.totalSeconds, units)}
       />
+      <Row gap={8} style={styles.actions}>
+        <Button
+          variant="tinted"
+          label="Rename"
+          onPress={() => navigation.navigate('RenameShadow', params)}
+          style={styles.action}
+        />
+        <Button
+          variant="tinted"
+          label="Change character"
+          onPress={() => navigation.navigate('ChangeCharacter', params)}
+          style={styles.action}
+        />
+      </Row>
     </Card>
   );
 }
@@ -81,39 +96,6 @@ function ShadowRoute({shadow}: {shadow: ShadowSummary}): ReactNode {
   );
 }
 
-function ShadowActions({shadow}: {shadow: ShadowSummary}): ReactNode {
-  const navigation = useRootNavigation();
-  const {deleteShadow} = useDeletion();
-  const params = {shadowId: shadow.id};
-
-  async function deleteAndClose(): Promise<void> {
-    if (await deleteShadow(shadow)) {
-      navigation.goBack();
-    }
-  }
-
-  return (
-    <ListGroup>
-      <ActionRow
-        icon="pencil"
-        title="Rename"
-        onPress={() => navigation.navigate('RenameShadow', params)}
-      />
-      <ActionRow
-        icon="account-voice"
-        title="Change character"
-        onPress={() => navigation.navigate('ChangeCharacter', params)}
-      />
-      <ActionRow
-        isDestructive
-        icon="trash-can"
-        title="Delete Shadow"
-        onPress={deleteAndClose}
-      />
-    </ListGroup>
-  );
-}
-
 /** Everything above the list of races. */
 export function ShadowOverview({
   shadow,
@@ -125,11 +107,7 @@ export function ShadowOverview({
       <ProfileCard shadow={shadow} races={races} />
       <Row>
         <Card style={styles.statistic}>
-          <Metric
-            label="Won–lost"
-            value={`${shadow.wins}–${shadow.losses}`}
-            size={26}
-          />
+          <Metric label="Won–lost" value={formatRecord(shadow)} size={26} />
         </Card>
         <Card style={styles.statistic}>
           <Metric
@@ -141,7 +119,6 @@ export function ShadowOverview({
       </Row>
       <ShadowRoute shadow={shadow} />
       <TrendChart races={races} />
-      <ShadowActions shadow={shadow} />
       <SectionHeader title="Races" />
     </View>
   );
@@ -150,5 +127,7 @@ export function ShadowOverview({
 const styles = StyleSheet.create({
   overview: {gap: layout.gap},
   identity: {gap: 3},
+  actions: {flexWrap: 'wrap', rowGap: 8},
+  action: {flexGrow: 1, minHeight: layout.touchTarget},
   statistic: {flex: 1, paddingVertical: 10},
 });

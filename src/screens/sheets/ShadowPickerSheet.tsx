@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {FlatList, StyleSheet, useWindowDimensions} from 'react-native';
+import {FlatList, StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
 import {useCardSurface} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
@@ -9,7 +9,7 @@ import {
   NO_SHADOW_TITLE,
   ShadowIdentityRow,
 } from '../../components/ShadowIdentityRow';
-import {Sheet} from '../../components/Sheet';
+import {SheetFrame, useSheetBodyProps} from '../../components/Sheet';
 import {Touchable} from '../../components/Touchable';
 import {useServices} from '../../contexts/ServicesContext';
 import {useSettings, useUpdateSettings} from '../../contexts/useSettings';
@@ -17,10 +17,7 @@ import {useShadow, useShadows} from '../../contexts/useShadows';
 import type {ShadowSummary} from '../../domain/models';
 import type {ScreenProps} from '../../navigation/types';
 import {useRootNavigation} from '../../navigation/useRootNavigation';
-import {layout} from '../../theme/layout';
 import {useTheme} from '../../theme/useTheme';
-
-const MAX_LIST_HEIGHT_FRACTION = 0.62;
 
 /** `shadow` is undefined for the free run. */
 function ShadowOption({
@@ -66,13 +63,12 @@ export function ShadowPickerSheet({
   navigation,
 }: ScreenProps<'ShadowPicker'>): ReactNode {
   const shadows = useShadows();
-  const maxHeight = useWindowDimensions().height * MAX_LIST_HEIGHT_FRACTION;
+  const bodyProps = useSheetBodyProps();
 
   return (
-    <Sheet title="Choose a Shadow" closeLabel="Cancel">
+    <SheetFrame title="Choose a Shadow" closeLabel="Cancel">
       <FlatList
-        style={[styles.list, {maxHeight}]}
-        contentContainerStyle={styles.content}
+        {...bodyProps}
         data={shadows}
         renderItem={({item}) => <ShadowOption shadow={item} />}
         ListHeaderComponent={
@@ -90,13 +86,10 @@ export function ShadowPickerSheet({
           </EmptyState>
         }
       />
-    </Sheet>
+    </SheetFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  // The list spans the sheet's padding, so that drop shadows are not clipped.
-  list: {marginHorizontal: -layout.margin, marginBottom: -layout.margin},
-  content: {gap: 10, padding: layout.margin, paddingTop: 2},
   option: {padding: 10, paddingRight: 14, borderWidth: 2},
 });
