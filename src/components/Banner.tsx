@@ -17,7 +17,8 @@ const BANNER_COLORS = {
 export interface BannerProps extends PropsWithChildren {
   tone: keyof typeof BANNER_COLORS;
   icon: IconName;
-  title: string;
+  /** Without a title the banner is compact. */
+  title?: string;
   message?: string;
   /** A control at the trailing edge. `children` go below the text. */
   trailing?: ReactNode;
@@ -36,15 +37,17 @@ export function Banner({
 }: BannerProps): ReactNode {
   const {colors} = useTheme();
   const backgroundColor = colors[BANNER_COLORS[tone].fill];
-  useAnnouncement(isAnnounced ? `${title}. ${message ?? ''}` : null);
+  useAnnouncement(
+    isAnnounced ? [title, message].filter(Boolean).join('. ') : null,
+  );
   return (
-    <Card style={[styles.banner, {backgroundColor}]}>
+    <Card style={[styles.banner, !title && styles.compact, {backgroundColor}]}>
       <Row>
         <Icon name={icon} size={26} color={BANNER_COLORS[tone].icon} />
         <Fill accessible role="alert">
-          <AppText variant="strong">{title}</AppText>
+          {title && <AppText variant="strong">{title}</AppText>}
           {message && (
-            <AppText variant="caption" color="secondaryText">
+            <AppText variant="caption" color={title ? 'secondaryText' : 'text'}>
               {message}
             </AppText>
           )}
@@ -58,4 +61,5 @@ export function Banner({
 
 const styles = StyleSheet.create({
   banner: {paddingVertical: 12, paddingHorizontal: 14, gap: 4},
+  compact: {paddingVertical: 6, paddingRight: 2},
 });

@@ -1,13 +1,8 @@
-import type {ReactNode} from 'react';
+import {useMemo, type ReactNode} from 'react';
 import Svg, {Circle, G, Path} from 'react-native-svg';
 import type {MapMarker, MapViewProps} from '../services/types';
 import {useTheme} from '../theme/useTheme';
-import {
-  createPathData,
-  createProjection,
-  type Point,
-  type Viewport,
-} from './projectRoute';
+import {layOutRoute, type Point, type Viewport} from './projectRoute';
 
 interface MarkerProps {
   kind: MapMarker['kind'];
@@ -48,17 +43,20 @@ export function RouteLine({
   route,
   markers,
   strokeWidth,
-  ...viewport
+  width,
+  height,
+  padding,
 }: RouteLineProps): ReactNode {
   const {colors} = useTheme();
-  const projectPosition = createProjection(
-    [...route.flat(), ...markers.map(marker => marker.position)],
-    viewport,
+  // Markers lie on the route, within the padding, so they do not affect the fit.
+  const {pathData, projectPosition} = useMemo(
+    () => layOutRoute(route, {width, height, padding}),
+    [route, width, height, padding],
   );
   return (
-    <Svg width={viewport.width} height={viewport.height}>
+    <Svg width={width} height={height}>
       <Path
-        d={createPathData(route.map(segment => segment.map(projectPosition)))}
+        d={pathData}
         fill="none"
         stroke={colors.runner}
         strokeWidth={strokeWidth}

@@ -21,7 +21,7 @@ export function PlainRouteMap({route, markers}: MapViewProps): ReactNode {
           markers={markers}
           width={width}
           height={height}
-          padding={20}
+          padding={Math.min(20, height / 4)}
           strokeWidth={4}
         />
       )}

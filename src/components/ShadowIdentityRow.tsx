@@ -25,6 +25,8 @@ interface ShadowIdentityRowProps extends PropsWithChildren {
   shadow: ShadowSummary | undefined;
   freeRunDetail?: string;
   overline?: string;
+  /** Beside the name. */
+  record?: ReactNode;
 }
 
 /** Avatar, name and figures, with `children` at the trailing edge. */
@@ -32,6 +34,7 @@ export function ShadowIdentityRow({
   shadow,
   freeRunDetail,
   overline,
+  record,
   children,
 }: ShadowIdentityRowProps): ReactNode {
   const units = useUnits();
@@ -48,9 +51,14 @@ export function ShadowIdentityRow({
             {overline}
           </AppText>
         )}
-        <AppText variant="subheading" numberOfLines={2}>
-          {shadow?.name ?? NO_SHADOW_TITLE}
-        </AppText>
+        <Row gap={8}>
+          <Fill>
+            <AppText variant="subheading" numberOfLines={overline ? 1 : 2}>
+              {shadow?.name ?? NO_SHADOW_TITLE}
+            </AppText>
+          </Fill>
+          {record}
+        </Row>
         <AppText variant="caption" color="secondaryText">
           {shadow
             ? formatDistanceTimePace(

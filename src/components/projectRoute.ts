@@ -1,5 +1,5 @@
 import {RADIANS_PER_DEGREE, wrapLongitude} from '../domain/geo';
-import type {Position} from '../domain/models';
+import type {Position, Route} from '../domain/models';
 
 /** About 60 m. A shorter route is not magnified to fill the view. */
 const MIN_SPAN_DEGREES = 0.00055;
@@ -16,7 +16,7 @@ export interface Viewport {
 }
 
 /** An equirectangular projection that centres and fits `positions`. */
-export function createProjection(
+function createProjection(
   positions: Position[],
   {width, height, padding}: Viewport,
 ): (position: Position) => Point {
@@ -46,7 +46,7 @@ export function createProjection(
   };
 }
 
-export function createPathData(polylines: Point[][]): string {
+function createPathData(polylines: Point[][]): string {
   return polylines
     .flatMap(points =>
       points.map(
@@ -55,4 +55,16 @@ export function createPathData(polylines: Point[][]): string {
       ),
     )
     .join('');
+}
+
+export interface RouteLayout {
+  pathData: string;
+  projectPosition(position: Position): Point;
+}
+
+/** Costs O(points), so callers reuse the result while `route` is unchanged. */
+export function layOutRoute(route: Route, viewport: Viewport): RouteLayout {
+  const projectPosition = createProjection(route.flat(), viewport);
+  const polylines = route.map(segment => segment.map(projectPosition));
+  return {pathData: createPathData(polylines), projectPosition};
 }

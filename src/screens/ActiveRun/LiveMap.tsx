@@ -8,7 +8,7 @@ import type {Position} from '../../domain/models';
 import type {MapMarker} from '../../services/types';
 import type {ActiveRun} from '../../tasks/types';
 
-const MIN_MAP_HEIGHT = 64;
+const MIN_MAP_HEIGHT = 44;
 
 type LiveMapProps = Pick<
   ActiveRun,

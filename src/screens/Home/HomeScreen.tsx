@@ -30,8 +30,7 @@ function WhileUsingBanner(): ReactNode {
     <Banner
       tone="warning"
       icon="cellphone-lock"
-      title="Location is set to While Using"
-      message="Recording may stop when the screen locks."
+      message="Location is set to While Using. Recording may stop when the screen locks."
       trailing={
         <IconButton
           icon="close"

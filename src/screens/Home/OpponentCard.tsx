@@ -45,11 +45,9 @@ export function OpponentCard(): ReactNode {
         <ShadowIdentityRow
           shadow={shadow}
           freeRunDetail={freeRunDetail}
-          overline={shadow && 'Racing'}>
-          <Row gap={6}>
-            {shadow && <RaceRecord shadow={shadow} size={24} />}
-            <Icon name="chevron-right" color="secondaryText" />
-          </Row>
+          overline={shadow && 'Racing'}
+          record={shadow && <RaceRecord shadow={shadow} size={23} />}>
+          <Icon name="chevron-right" color="secondaryText" />
         </ShadowIdentityRow>
       </Touchable>
       {shadow && (

@@ -3,6 +3,7 @@ import {StyleSheet} from 'react-native';
 import {Card} from '../../components/Card';
 import {Metric} from '../../components/Metric';
 import {Row} from '../../components/Row';
+import {useIsCompactWindow} from '../../components/Screen';
 import {useRuns} from '../../contexts/useRuns';
 import {useUnits} from '../../contexts/useSettings';
 import {useToday} from '../../contexts/useToday';
@@ -10,34 +11,40 @@ import {getWeeklyStreak, getWeekSummary} from '../../domain/analysis/calendar';
 import {formatDistance} from '../../domain/format';
 
 export function WeekCards(): ReactNode {
+  const isCompact = useIsCompactWindow();
   const runs = useRuns();
   const today = useToday();
   const units = useUnits();
   const week = useMemo(() => getWeekSummary(runs, today), [runs, today]);
   const streak = useMemo(() => getWeeklyStreak(runs, today), [runs, today]);
 
+  const metrics = [
+    {
+      label: 'This week',
+      value: formatDistance(week.distanceMeters, units, 1),
+      unit: units,
+    },
+    {
+      label: 'Streak',
+      value: String(streak),
+      unit: streak === 1 ? 'week' : 'weeks',
+    },
+  ];
+
   return (
     <Row>
-      <Card style={styles.card}>
-        <Metric
-          label="This week"
-          value={formatDistance(week.distanceMeters, units, 1)}
-          unit={units}
-          size={26}
-        />
-      </Card>
-      <Card style={styles.card}>
-        <Metric
-          label="Streak"
-          value={String(streak)}
-          unit={streak === 1 ? 'week' : 'weeks'}
-          size={26}
-        />
-      </Card>
+      {metrics.map(metric => (
+        <Card
+          key={metric.label}
+          style={[styles.card, isCompact && styles.compactCard]}>
+          <Metric {...metric} size={isCompact ? 20 : 26} />
+        </Card>
+      ))}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   card: {flex: 1, paddingVertical: 10},
+  compactCard: {paddingVertical: 5},
 });

@@ -35,6 +35,11 @@ const OUTCOME_STYLES: Record<Outcome, OutcomeStyle> = {
   },
 };
 
+/** Prevents a line break between a number and its unit. */
+function attachUnits(text: string): string {
+  return text.replace(/(\d) (km|mi|m|s)\b/g, '$1\u00a0$2');
+}
+
 interface OutcomeCardProps {
   outcome: Outcome;
   text: OutcomeText;
@@ -82,11 +87,11 @@ export function OutcomeCard({
               {text.title}
             </AppText>
             <AppText variant="strong" color="onHero">
-              {text.subtitle}
+              {attachUnits(text.subtitle)}
             </AppText>
             {text.details.map(detail => (
               <AppText key={detail} variant="captionStrong" color="band30">
-                {detail}
+                {attachUnits(detail)}
               </AppText>
             ))}
           </Animated.View>

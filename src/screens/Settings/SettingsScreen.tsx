@@ -53,7 +53,7 @@ function RunSettings(): ReactNode {
       <SwitchRow
         icon="motion-pause"
         title="Auto-pause"
-        detail="Your Shadow waits when you stop"
+        detail="Your Shadow waits with you"
         value={autoPause}
         onChange={isOn => updateSettings({autoPause: isOn})}
       />

@@ -86,7 +86,7 @@ export function TrendChart({races}: {races: RunSummary[]}): ReactNode {
         )}
       </View>
       <AppText variant="caption" color="secondaryText">
-        {`Time gained per ${units}. The dashed line is your Shadow.`}
+        {`Time gained on your Shadow per ${units}.`}
       </AppText>
     </Card>
   );
