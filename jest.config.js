@@ -22,6 +22,7 @@ const unitProject = {
   testPathIgnorePatterns: ['<rootDir>/test/browser/'],
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
+    '<rootDir>/test/setup/mockNativeCommands.ts',
     '<rootDir>/test/setup/mockSafeArea.ts',
   ],
   setupFilesAfterEnv: ['<rootDir>/test/setup/failOnConsole.ts'],

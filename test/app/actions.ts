@@ -90,11 +90,16 @@ export async function selectWheelOption(label: string, optionLabel: string) {
 }
 
 /** The test renderer has no layout, and maps and charts wait for their size. */
-export function layOutViews(width = 350, height = 200) {
-  const layout = {x: 0, y: 0, width, height};
-  screen.root
-    .findAll(element => element.type === 'View' && element.props.onLayout)
-    .forEach(view => fireEvent(view, 'layout', {nativeEvent: {layout}}));
+export function layOutViews() {
+  const event = {
+    nativeEvent: {layout: {x: 0, y: 0, width: 350, height: 200}},
+    persist() {},
+  };
+  return performAction(() =>
+    screen.root
+      .findAll(element => element.type === 'View' && element.props.onLayout)
+      .forEach(view => fireEvent(view, 'layout', event)),
+  );
 }
 
 /** Presses Start, passes the countdown and sends the first fix. */

@@ -87,6 +87,21 @@ async function mountApp(services: FakeServices, startMeters: number) {
     );
   }
 
+  /** One fix at the end of each second. */
+  function moveRunner(seconds: number, speedMetersPerSecond = 3) {
+    return performAction(async () => {
+      for (let second = 0; second < seconds; second += 1) {
+        await clock.advanceTime(1000);
+        runnerMeters += speedMetersPerSecond;
+        emitFix(speedMetersPerSecond);
+      }
+    });
+  }
+
+  function setForeground(isInForeground: boolean) {
+    return performAction(() => lifecycle.setForeground(isInForeground));
+  }
+
   return {
     ...services,
     /** The number of React commits since the mount. */
@@ -96,17 +111,14 @@ async function mountApp(services: FakeServices, startMeters: number) {
     /** Advances the clock without fixes. */
     advanceTime: (seconds: number) =>
       performAction(() => clock.advanceTime(seconds * 1000)),
-    /** One fix at the end of each second. React renders once, after the last. */
-    moveRunner: (seconds: number, speedMetersPerSecond = 3) =>
-      performAction(async () => {
-        for (let second = 0; second < seconds; second += 1) {
-          await clock.advanceTime(1000);
-          runnerMeters += speedMetersPerSecond;
-          emitFix(speedMetersPerSecond);
-        }
-      }),
-    setForeground: (isInForeground: boolean) =>
-      performAction(() => lifecycle.setForeground(isInForeground)),
+    moveRunner,
+    /** Much faster than `moveRunner`, because nothing renders until the end. */
+    async moveRunnerWhileLocked(seconds: number, speedMetersPerSecond = 3) {
+      await setForeground(false);
+      await moveRunner(seconds, speedMetersPerSecond);
+      await setForeground(true);
+    },
+    setForeground,
     /** Kills the process, then launches a new one on the data stored now. */
     relaunchApp(overrides: Partial<FakeServices> = {}) {
       const nextServices = createFakeServices({

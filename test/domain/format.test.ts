@@ -2,13 +2,17 @@ import fc from 'fast-check';
 import {
   formatCount,
   formatDistance,
+  formatDistanceTimePace,
   formatDistanceWithUnit,
   formatDuration,
+  formatHeadStart,
   formatPace,
   formatPaceWithUnit,
   formatRoundedDuration,
   formatSigned,
+  formatTargetDistance,
   formatTimeDifference,
+  formatTimeGain,
 } from '../../src/domain/format';
 
 test.each([
@@ -104,4 +108,37 @@ test.each([
   [2, '2 runs'],
 ])('formatCount(%d) is %s', (count, expected) => {
   expect(formatCount(count, 'run')).toBe(expected);
+});
+
+test.each([
+  [5000, 'km', '5.0'],
+  [5000, 'mi', '3.10'],
+  [4828.032, 'mi', '3.0'],
+  [1609.344, 'km', '1.60'],
+] as const)(
+  'formatTargetDistance(%d, %s) is "%s"',
+  (meters, units, expected) => {
+    expect(formatTargetDistance(meters, units)).toBe(expected);
+  },
+);
+
+test('formatDistanceTimePace joins the three figures', () => {
+  expect(formatDistanceTimePace(5020, 1661, 'km')).toBe(
+    '5.02 km · 27:41 · 5:31 /km',
+  );
+});
+
+test.each([
+  [0, 'None'],
+  [5, '5 s'],
+])('formatHeadStart(%d) is "%s"', (seconds, expected) => {
+  expect(formatHeadStart(seconds)).toBe(expected);
+});
+
+test.each([
+  [14, '14 s faster'],
+  [-65, '1:05 slower'],
+  [-0.4, 'Same time'],
+])('formatTimeGain(%d) is "%s"', (gainedSeconds, expected) => {
+  expect(formatTimeGain(gainedSeconds)).toBe(expected);
 });

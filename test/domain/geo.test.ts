@@ -1,4 +1,8 @@
-import {getDistanceMeters, isValidPosition} from '../../src/domain/geo';
+import {
+  getDistanceMeters,
+  isValidPosition,
+  wrapLongitude,
+} from '../../src/domain/geo';
 
 test.each([
   ['equal positions', {lat: 52.5, lon: 13.4}, {lat: 52.5, lon: 13.4}, 0],
@@ -32,4 +36,14 @@ test.each([
   [10, Infinity, false],
 ])('isValidPosition(%d, %d) is %s', (lat, lon, expected) => {
   expect(isValidPosition({lat, lon})).toBe(expected);
+});
+
+test.each([
+  [13, 13],
+  [-180, -180],
+  [180, -180],
+  [359, -1],
+  [-359, 1],
+])('wrapLongitude(%d) is %d', (degrees, expected) => {
+  expect(wrapLongitude(degrees)).toBe(expected);
 });

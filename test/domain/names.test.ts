@@ -35,3 +35,7 @@ describe('normalizeName', () => {
     expect(normalizeName(`${'a'.repeat(29)} b`)).toBe('a'.repeat(29));
   });
 });
+
+test('a name of only zero-width characters is empty', () => {
+  expect(normalizeName('\u200b \u2060')).toBeNull();
+});

@@ -1,4 +1,8 @@
-import {createRunPlan, DEFAULT_SETTINGS} from '../../src/domain/settings';
+import {
+  createRunPlan,
+  DEFAULT_SETTINGS,
+  getRematchSettings,
+} from '../../src/domain/settings';
 
 test('the default plan is a manual free run with auto-pause and a 5 s head start', () => {
   expect(createRunPlan(DEFAULT_SETTINGS)).toEqual({
@@ -29,5 +33,28 @@ test('a plan takes the selected Shadow and head start', () => {
   expect(createRunPlan(settings)).toMatchObject({
     shadowId: 'shadow-1',
     shadowDelaySeconds: 0,
+  });
+});
+
+test('the rematch settings reproduce the plan', () => {
+  const plan = {
+    endMode: 'time',
+    targetSeconds: 120,
+    targetMeters: null,
+    shadowId: 'shadow-1',
+    shadowDelaySeconds: 10,
+    autoPause: true,
+  } as const;
+
+  expect(
+    createRunPlan({...DEFAULT_SETTINGS, ...getRematchSettings(plan)}),
+  ).toEqual(plan);
+});
+
+test('the rematch settings of a manual run leave both targets unchanged', () => {
+  expect(getRematchSettings(createRunPlan(DEFAULT_SETTINGS))).toStrictEqual({
+    selectedShadowId: null,
+    shadowDelaySeconds: 5,
+    lastEndMode: 'manual',
   });
 });
