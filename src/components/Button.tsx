@@ -20,7 +20,7 @@ interface ButtonColors {
 export const BUTTON_COLORS = {
   primary: {fill: 'primary', text: 'onPrimary'},
   /** On the screen background. */
-  secondary: {fill: 'card', text: 'primary'},
+  secondary: {fill: 'secondaryButton', text: 'primary'},
   /** On a card. */
   tinted: {fill: 'tint', text: 'primary'},
   text: {text: 'primary'},

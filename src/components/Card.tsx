@@ -9,7 +9,7 @@ export function useCardSurface(): ViewStyle {
   return {
     backgroundColor: colors.card,
     borderRadius: layout.cardRadius,
-    boxShadow: `0 4px 14px ${colors.dropShadow}`,
+    boxShadow: `0 0 0 1px ${colors.cardOutline}, 0 4px 14px ${colors.dropShadow}`,
   };
 }
 

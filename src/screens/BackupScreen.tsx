@@ -108,7 +108,7 @@ export function BackupScreen(): ReactNode {
       <EmptyState
         illustration="backup"
         title="Take it all with you"
-        message="Your runs live only on this iPhone. One file holds every run, Shadow and setting. Restoring it never removes anything or replaces newer changes."
+        message="Your runs live only on this iPhone. One file holds every run, Shadow and setting. Restoring keeps all that is already here."
       />
     </ScrollScreen>
   );

@@ -153,9 +153,9 @@ export function BackupDrawing({colors}: DrawingProps): ReactNode {
   return (
     <FileWithBadge
       colors={colors}
-      badgeFill={colors.winFill}
-      symbolColor={colors.onFill}
-      symbolPath="M165 135L172 142L184 127"
+      badgeFill={colors.primary}
+      symbolColor={colors.onPrimary}
+      symbolPath="M174 144V125M166 132L174 124L182 132"
     />
   );
 }

@@ -20,7 +20,7 @@ export function getGapCaption(race: RaceStatus, isPaused = false): GapCaption {
   }
   return {
     title:
-      Math.round(race.gapMeters) < 0
+      race.gapMeters < 0
         ? 'behind'
         : BAND_TITLES[isPaused ? 0 : race.beepCount],
     detail:

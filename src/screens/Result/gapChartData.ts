@@ -45,7 +45,8 @@ export function createGapChartData(
 ): GapChartPoint[] {
   const unitMeters = METERS_PER_UNIT[units];
   const totalMeters = series[series.length - 1].runnerMeters;
-  const distance = totalMeters / unitMeters;
+  // The tolerance keeps 0.3 / 0.05 = 5.999… from dropping the last tick.
+  const distance = totalMeters / unitMeters + 1e-9;
   const step =
     TICK_STEPS.find(candidate => distance / candidate < MAX_TICK_COUNT + 1) ??
     distance;
