@@ -100,3 +100,17 @@ test('VoiceOver announces a notice of Active run once', async () => {
 
   expect(announce.mock.calls).toEqual([[expect.stringMatching(/^Paused/)]]);
 });
+
+// React Native maps `aria-label` on views and text, but not on a Switch.
+test('every switch has a label that iOS reads', async () => {
+  await renderApp();
+
+  await pressControls('Settings');
+
+  expect(
+    screen
+      .getAllByRole('switch')
+      .map(element => element.props.accessibilityLabel)
+      .sort(),
+  ).toEqual(['Auto-pause', 'Spoken splits', 'Street map', 'Voice lines']);
+});

@@ -183,7 +183,7 @@ describe('Home', () => {
   });
 
   test('warns about While Using access until the warning is dismissed', async () => {
-    const warning = 'Recording may stop when the screen locks.';
+    const warning = /Recording may stop when the screen locks/;
     const app = await renderHome('whileUsing');
     expect(screen.getByText(warning)).toBeOnTheScreen();
 

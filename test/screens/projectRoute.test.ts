@@ -1,15 +1,10 @@
-import {
-  createPathData,
-  createProjection,
-} from '../../src/components/projectRoute';
+import {layOutRoute} from '../../src/components/projectRoute';
 import type {Position} from '../../src/domain/models';
 
+const VIEWPORT = {width: 220, height: 120, padding: 10};
+
 function projectPositions(...positions: Position[]) {
-  const projectPosition = createProjection(positions, {
-    width: 220,
-    height: 120,
-    padding: 10,
-  });
+  const {projectPosition} = layOutRoute([positions], VIEWPORT);
   return positions
     .map(projectPosition)
     .map(({x, y}) => [Math.round(x), Math.round(y)]);
@@ -52,16 +47,12 @@ test('a 6 m route is not magnified to fill the view', () => {
 });
 
 test('the path has no line between segments', () => {
-  expect(
-    createPathData([
-      [
-        {x: 0, y: 0},
-        {x: 1.26, y: 2},
-      ],
-      [
-        {x: 5, y: 5},
-        {x: 6, y: 7},
-      ],
-    ]),
-  ).toBe('M0.0 0.0L1.3 2.0M5.0 5.0L6.0 7.0');
+  const route = [
+    [52, 52.25],
+    [52.5, 53],
+  ].map(latitudes => latitudes.map(lat => ({lat, lon: 13})));
+
+  expect(layOutRoute(route, VIEWPORT).pathData).toBe(
+    'M110.0 110.0L110.0 85.0M110.0 60.0L110.0 10.0',
+  );
 });
