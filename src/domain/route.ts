@@ -1,6 +1,9 @@
 import {decode, encode} from '@googlemaps/polyline-codec';
 import {countPoints, simplifyRoute} from './analysis/routeSimplification';
+import {getDistanceMeters} from './geo';
+import {runToCompletion, SAMPLES_PER_INCREMENT} from './incremental';
 import {hasPosition} from './samples';
+import type {Incremental} from './incremental';
 import type {Position, Route, Sample} from './models';
 
 const MAX_ROUTE_POINT_COUNT = 500;
@@ -40,23 +43,55 @@ function isSamePosition(
   return position.lat === other?.lat && position.lon === other.lon;
 }
 
-/** At most `MAX_ROUTE_POINT_COUNT` points; empty if no sample has a position. */
-export function createRoute(samples: readonly Sample[]): Route {
+/** Each polyline is a segment, or the part of one that lies in `samples`. */
+function splitIntoSegments(samples: readonly (Sample & Position)[]): Route {
   const route: Route = [];
   let segment: Position[] = [];
   let segmentIndex: number | null = null;
-  for (const sample of samples.filter(hasPosition)) {
+  for (const sample of samples) {
     if (sample.segmentIndex !== segmentIndex) {
       segmentIndex = sample.segmentIndex;
       segment = [];
       route.push(segment);
     }
-    if (!isSamePosition(sample, segment.at(-1))) {
+    if (!isSamePosition(sample, segment[segment.length - 1])) {
       segment.push({lat: sample.lat, lon: sample.lon});
     }
   }
+  return route;
+}
+
+/** At most `MAX_ROUTE_POINT_COUNT` points; empty if no sample has a position. */
+export function* createRouteIncrementally(
+  samples: readonly Sample[],
+): Incremental<Route> {
+  const points = samples.filter(hasPosition);
+  const route: Route = [];
+  for (let index = 0; index < points.length; index += SAMPLES_PER_INCREMENT) {
+    // A part starts with the last point of the part before it, which joins them.
+    const part = points.slice(
+      Math.max(0, index - 1),
+      index + SAMPLES_PER_INCREMENT,
+    );
+    const [first, ...others] = simplifyRoute(
+      splitIntoSegments(part),
+      Infinity,
+      MIN_TOLERANCE_METERS,
+    ).route;
+    if (index === 0) {
+      route.push(first);
+    } else {
+      route[route.length - 1].push(...first.slice(1));
+    }
+    route.push(...others);
+    yield;
+  }
   return simplifyRoute(route, MAX_ROUTE_POINT_COUNT, MIN_TOLERANCE_METERS)
     .route;
+}
+
+export function createRoute(samples: readonly Sample[]): Route {
+  return runToCompletion(createRouteIncrementally(samples));
 }
 
 /** An outline of `route` as encoded polylines; null when it has no line. */
@@ -125,7 +160,8 @@ function appendPosition(
 
 /**
  * Adds the position of `sample`. `MAX_LIVE_POINT_COUNT` bounds both the size
- * of the result and the cost. Returns `liveRoute` if the position is unchanged.
+ * of the result and the cost. Returns `liveRoute` while the position is within
+ * the tolerance of the last point, so a longer route is redrawn less often.
  */
 export function extendLiveRoute(
   liveRoute: LiveRoute,
@@ -135,9 +171,11 @@ export function extendLiveRoute(
     return liveRoute;
   }
   const {lat, lon, segmentIndex} = sample;
+  const lastPosition = liveRoute.route.at(-1)?.at(-1);
   if (
+    lastPosition &&
     segmentIndex === liveRoute.segmentIndex &&
-    isSamePosition(sample, liveRoute.route.at(-1)?.at(-1))
+    getDistanceMeters(lastPosition, sample) < liveRoute.toleranceMeters
   ) {
     return liveRoute;
   }

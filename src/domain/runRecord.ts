@@ -1,8 +1,10 @@
-import {computeFastestSeconds} from './analysis/bests';
+import {computeFastestSecondsIncrementally} from './analysis/bests';
 import {roundMeters, roundSeconds} from './analysis/precision';
-import {analyzeRace, compareRace} from './analysis/race';
-import {createRoute, encodeThumbnail} from './route';
+import {analyzeRaceIncrementally, compareRace} from './analysis/race';
+import {runToCompletion} from './incremental';
+import {createRouteIncrementally, encodeThumbnail} from './route';
 import type {Race} from './analysis/race';
+import type {Incremental} from './incremental';
 import type {
   RunHeader,
   RunRecord,
@@ -36,7 +38,9 @@ function roundResult(result: RunResult): RunResult {
 }
 
 /** Derives everything that is stored with a finished run, in O(samples). */
-export function createRunRecord(input: RunRecordInput): RunRecord {
+export function* createRunRecordIncrementally(
+  input: RunRecordInput,
+): Incremental<RunRecord> {
   const {header, result, samples, shadowTrack} = input;
   const race: Race | null = shadowTrack && {
     runnerTrack: samples,
@@ -44,6 +48,11 @@ export function createRunRecord(input: RunRecordInput): RunRecord {
     shadowDelaySeconds: header.shadowDelaySeconds,
     outcome: result.outcome,
   };
+  const route = yield* createRouteIncrementally(samples);
+  const thumbnail = encodeThumbnail(route);
+  const fastestSecondsByDistance =
+    yield* computeFastestSecondsIncrementally(samples);
+  const analysis = race && (yield* analyzeRaceIncrementally(race));
   return {
     summary: {
       ...header,
@@ -53,12 +62,16 @@ export function createRunRecord(input: RunRecordInput): RunRecord {
       endedAt: input.endedAt,
       updatedAt: input.endedAt,
       comparison: race && compareRace(race),
-      fastestSecondsByDistance: computeFastestSeconds(samples),
-      thumbnail: encodeThumbnail(createRoute(samples)),
+      fastestSecondsByDistance,
+      thumbnail,
     },
     samples,
-    analysis: race && analyzeRace(race),
+    analysis,
   };
+}
+
+export function createRunRecord(input: RunRecordInput): RunRecord {
+  return runToCompletion(createRunRecordIncrementally(input));
 }
 
 export function isDiscardOffered(run: RunSummary): boolean {

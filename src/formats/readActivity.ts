@@ -1,10 +1,14 @@
+import {runToCompletion} from '../domain/incremental';
 import {normalizeName} from '../domain/names';
-import {createRunRecord} from '../domain/runRecord';
-import {buildTrack} from './activity/buildTrack';
+import {createRunRecordIncrementally} from '../domain/runRecord';
+import {runInTimeSlices} from '../services/runInTimeSlices';
+import {buildTrackIncrementally} from './activity/buildTrack';
 import {ImportError} from './ImportError';
 import {BYTES_PER_MEGABYTE, MAX_ACTIVITY_FILE_MEGABYTES} from './limits';
 import {createActivityReader} from './readers/createActivityReader';
+import type {Incremental} from '../domain/incremental';
 import type {RunRecord} from '../domain/models';
+import type {SliceClock} from '../services/runInTimeSlices';
 import type {PickedFile} from '../services/types';
 import type {Activity} from './activity/types';
 
@@ -23,6 +27,17 @@ export interface ReadActivityOptions {
   getUtcOffsetMinutes(wallTimeMs: number): number;
   /** Awaited between pieces of work. Reject to cancel the read. */
   onProgress?(fraction: number): Promise<void>;
+  /** With a clock, the passes over the points yield to the UI. */
+  clock?: SliceClock;
+}
+
+async function runComputation<Result>(
+  computation: Incremental<Result>,
+  {clock}: ReadActivityOptions,
+): Promise<Result> {
+  return clock
+    ? runInTimeSlices(computation, clock)
+    : runToCompletion(computation);
 }
 
 async function parseFile(
@@ -67,11 +82,14 @@ export async function readActivity(
     throw new ImportError('empty_file');
   }
   const activity = await parseFile(file, options);
-  const {samples, startMs, endMs} = buildTrack(activity);
+  const {samples, startMs, endMs} = await runComputation(
+    buildTrackIncrementally(activity),
+    options,
+  );
   await options.onProgress?.(TRACK_PROGRESS_FRACTION);
 
   const lastSample = samples[samples.length - 1];
-  return createRunRecord({
+  const record = createRunRecordIncrementally({
     header: {
       id: options.runId,
       startedAt: new Date(startMs).toISOString(),
@@ -97,4 +115,5 @@ export async function readActivity(
     endedAt: new Date(endMs).toISOString(),
     shadowTrack: null,
   });
+  return runComputation(record, options);
 }

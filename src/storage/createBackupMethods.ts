@@ -101,9 +101,9 @@ export function createBackupMethods(context: StorageContext): BackupMethods {
       if (hasTrack && JSON.stringify(tally) === JSON.stringify(stored)) {
         return false;
       }
-      await database.runTransaction(transaction => {
+      await database.runTransaction(async transaction => {
         shadows.stageTally(transaction, tally);
-        shadows.stageTrack(transaction, id, restored.track);
+        await shadows.stageTrack(transaction, id, restored.track);
       });
       return true;
     });

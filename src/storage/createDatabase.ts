@@ -1,4 +1,6 @@
 import * as v from 'valibot';
+import type {Incremental} from '../domain/incremental';
+import {runInTimeSlices} from '../services/runInTimeSlices';
 import type {Clock, KeyValueStore} from '../services/types';
 import {
   FORMAT_VERSION,
@@ -14,6 +16,8 @@ const keyListSchema = v.array(v.string());
 
 export interface Transaction {
   setValue(key: string, value: unknown): void;
+  /** For a value that holds a whole run. Computes it in time slices. */
+  setLargeValue(key: string, value: Incremental<unknown>): Promise<void>;
   removeKey(key: string): void;
   /** `callback` runs only if the transaction commits. It updates caches. */
   onCommit(callback: () => void): void;
@@ -34,6 +38,15 @@ export interface Database {
     key: string,
     schema: Schema<Output>,
     fallbackSchema?: Schema<Output>,
+  ): Promise<Output | undefined>;
+  /**
+   * For a value that holds a whole run. Runs `decodeValue` in time slices. If
+   * that throws, the value is unreadable.
+   */
+  readLargeValue<Stored, Output>(
+    key: string,
+    schema: Schema<Stored>,
+    decodeValue: (stored: Stored) => Incremental<Output>,
   ): Promise<Output | undefined>;
   /** The readable values, in the order of `keys`. */
   readValues<Output>(keys: string[], schema: Schema<Output>): Promise<Output[]>;
@@ -78,18 +91,22 @@ export function createDatabase(
     onUnreadableCountChange(unreadableKeys.size);
   }
 
+  /** The keys that have a value, each with its text. */
+  async function readTexts(keys: string[]): Promise<[string, string][]> {
+    const textByKey = await keyValueStore.getMany(keys);
+    return keys.flatMap(key => {
+      const text = textByKey[key] ?? null;
+      return text === null || pendingRemovals.has(key) ? [] : [[key, text]];
+    });
+  }
+
   async function readValues<Output>(
     keys: string[],
     schema: Schema<Output>,
   ): Promise<Output[]> {
     const values: Output[] = [];
     for (const batchKeys of splitIntoBatches(keys)) {
-      const textByKey = await keyValueStore.getMany(batchKeys);
-      for (const key of batchKeys) {
-        const text = textByKey[key] ?? null;
-        if (text === null || pendingRemovals.has(key)) {
-          continue;
-        }
+      for (const [key, text] of await readTexts(batchKeys)) {
         const value = parseJson(schema, text);
         if (value === undefined) {
           markUnreadable(key, text);
@@ -111,6 +128,24 @@ export function createDatabase(
     return value === undefined && fallbackSchema && unreadableText
       ? parseJson(fallbackSchema, unreadableText)
       : value;
+  }
+
+  async function readLargeValue<Stored, Output>(
+    key: string,
+    schema: Schema<Stored>,
+    decodeValue: (stored: Stored) => Incremental<Output>,
+  ): Promise<Output | undefined> {
+    const text = (await readTexts([key])).at(0)?.[1];
+    if (text === undefined) {
+      return undefined;
+    }
+    try {
+      const stored = v.parse(schema, JSON.parse(text));
+      return await runInTimeSlices(decodeValue(stored), clock);
+    } catch {
+      markUnreadable(key, text);
+      return undefined;
+    }
   }
 
   async function listKeys(prefix: string): Promise<string[]> {
@@ -190,6 +225,9 @@ export function createDatabase(
       setValue: (key, value) => {
         entries[key] = JSON.stringify(value);
       },
+      setLargeValue: async (key, value) => {
+        entries[key] = JSON.stringify(await runInTimeSlices(value, clock));
+      },
       removeKey: key => removedKeys.push(key),
       onCommit: callback => callbacks.push(callback),
     });
@@ -223,6 +261,7 @@ export function createDatabase(
   return {
     openDatabase,
     readValue,
+    readLargeValue,
     readValues,
     listKeys,
     runTransaction,

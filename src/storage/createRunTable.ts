@@ -1,9 +1,13 @@
 import * as v from 'valibot';
+import type {Incremental} from '../domain/incremental';
 import type {RunRecord, RunSummary} from '../domain/models';
 import type {Database, Transaction} from './createDatabase';
 import type {RunIndex} from './createRunIndex';
 import {RUN_DETAIL_PREFIX, RUN_SUMMARY_PREFIX} from './keys';
-import {encodeSamples} from './sampleCodec';
+import {
+  decodeSamplesIncrementally,
+  encodeSamplesIncrementally,
+} from './sampleCodec';
 import {analysisSchema, runDetailSchema, runSummarySchema} from './schemas';
 
 /** Staging validates, so that no write stores what a read would reject. */
@@ -14,6 +18,26 @@ export interface RunTable {
   stageSummary(transaction: Transaction, summary: RunSummary): Promise<void>;
   stageRun(transaction: Transaction, record: RunRecord): Promise<void>;
   stageRemoval(transaction: Transaction, summary: RunSummary): Promise<void>;
+}
+
+type RunDetail = Omit<RunRecord, 'summary'>;
+type StoredDetail = v.InferOutput<typeof runDetailSchema>;
+
+function* encodeDetail({
+  samples,
+  analysis,
+}: RunDetail): Incremental<StoredDetail> {
+  return {
+    samples: yield* encodeSamplesIncrementally(samples),
+    analysis: v.parse(analysisSchema, analysis),
+  };
+}
+
+function* decodeDetail({
+  samples,
+  analysis,
+}: StoredDetail): Incremental<RunDetail> {
+  return {samples: yield* decodeSamplesIncrementally(samples), analysis};
 }
 
 export function createRunTable(database: Database, index: RunIndex): RunTable {
@@ -28,7 +52,11 @@ export function createRunTable(database: Database, index: RunIndex): RunTable {
   async function readRun(runId: string): Promise<RunRecord | null> {
     const summary = await readSummary(runId);
     const key = RUN_DETAIL_PREFIX + runId;
-    const detail = await database.readValue(key, runDetailSchema);
+    const detail = await database.readLargeValue(
+      key,
+      runDetailSchema,
+      decodeDetail,
+    );
     return summary && detail ? {summary, ...detail} : null;
   }
 
@@ -43,12 +71,10 @@ export function createRunTable(database: Database, index: RunIndex): RunTable {
 
   async function stageRun(
     transaction: Transaction,
-    {summary, samples, analysis}: RunRecord,
+    {summary, ...detail}: RunRecord,
   ): Promise<void> {
-    transaction.setValue(RUN_DETAIL_PREFIX + summary.id, {
-      samples: encodeSamples(samples),
-      analysis: v.parse(analysisSchema, analysis),
-    });
+    const key = RUN_DETAIL_PREFIX + summary.id;
+    await transaction.setLargeValue(key, encodeDetail(detail));
     await stageSummary(transaction, summary);
   }
 

@@ -29,9 +29,9 @@ export function createShadowMethods(context: StorageContext): ShadowMethods {
 
   function addShadow({summary, track}: ShadowRecord): Promise<void> {
     return enqueueChange(({shadows}) =>
-      database.runTransaction(transaction => {
+      database.runTransaction(async transaction => {
         shadows.stageTally(transaction, {summary, races: NO_RACES});
-        shadows.stageTrack(transaction, summary.id, track);
+        await shadows.stageTrack(transaction, summary.id, track);
       }),
     );
   }

@@ -7,8 +7,15 @@ import {
   SHADOW_SUMMARY_PREFIX,
   SHADOW_TRACK_PREFIX,
 } from './keys';
-import {encodeSamples} from './sampleCodec';
-import {samplesSchema, shadowRacesSchema, shadowSummarySchema} from './schemas';
+import {
+  decodeSamplesIncrementally,
+  encodeSamplesIncrementally,
+} from './sampleCodec';
+import {
+  encodedSamplesSchema,
+  shadowRacesSchema,
+  shadowSummarySchema,
+} from './schemas';
 import {NO_RACES, type ShadowTally} from './shadowRaces';
 import {sortNewestFirst} from './timestamps';
 
@@ -23,7 +30,11 @@ export interface ShadowTable {
   readTally(shadowId: string): Promise<ShadowTally | undefined>;
   readTrack(shadowId: string): Promise<Sample[] | undefined>;
   stageTally(transaction: Transaction, tally: ShadowTally): void;
-  stageTrack(transaction: Transaction, shadowId: string, track: Sample[]): void;
+  stageTrack(
+    transaction: Transaction,
+    shadowId: string,
+    track: Sample[],
+  ): Promise<void>;
   stageRemoval(transaction: Transaction, shadowId: string): void;
 }
 
@@ -96,12 +107,16 @@ export function createShadowTable(database: Database): ShadowTable {
     readSummary,
     readTally,
     readTrack: shadowId =>
-      database.readValue(SHADOW_TRACK_PREFIX + shadowId, samplesSchema),
+      database.readLargeValue(
+        SHADOW_TRACK_PREFIX + shadowId,
+        encodedSamplesSchema,
+        decodeSamplesIncrementally,
+      ),
     stageTally,
     stageTrack: (transaction, shadowId, track) =>
-      transaction.setValue(
+      transaction.setLargeValue(
         SHADOW_TRACK_PREFIX + shadowId,
-        encodeSamples(track),
+        encodeSamplesIncrementally(track),
       ),
     stageRemoval,
   };

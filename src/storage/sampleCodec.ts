@@ -1,4 +1,9 @@
 import {fromByteArray, toByteArray} from 'base64-js';
+import {
+  runToCompletion,
+  SAMPLES_PER_INCREMENT,
+  type Incremental,
+} from '../domain/incremental';
 import type {Sample} from '../domain/models';
 import {SAMPLE_SCALE} from '../domain/samples';
 
@@ -24,7 +29,9 @@ function decodeDelta(code: number): number {
 }
 
 /** Rounds each sample as `quantizeSample` does. Throws on a non-finite value. */
-export function encodeSamples(samples: readonly Sample[]): EncodedSamples {
+export function* encodeSamplesIncrementally(
+  samples: readonly Sample[],
+): Incremental<EncodedSamples> {
   const bytes = new Uint8Array(samples.length * FIELD_COUNT * MAX_VARINT_BYTES);
   const previousValues = new Array<number>(FIELD_COUNT).fill(0);
   let byteCount = 0;
@@ -52,7 +59,7 @@ export function encodeSamples(samples: readonly Sample[]): EncodedSamples {
     bytes[byteCount++] = code;
   }
 
-  for (const sample of samples) {
+  function writeSample(sample: Sample): void {
     writeField(0, sample.t, SAMPLE_SCALE.seconds);
     writeField(1, sample.cumMeters, SAMPLE_SCALE.meters);
     writeField(2, sample.lat, SAMPLE_SCALE.degrees);
@@ -60,11 +67,18 @@ export function encodeSamples(samples: readonly Sample[]): EncodedSamples {
     writeField(4, sample.accuracy, SAMPLE_SCALE.accuracy);
     writeField(5, sample.segmentIndex, 1);
   }
+
+  for (let index = 0; index < samples.length; index += SAMPLES_PER_INCREMENT) {
+    samples.slice(index, index + SAMPLES_PER_INCREMENT).forEach(writeSample);
+    yield;
+  }
   return {deltas: fromByteArray(bytes.subarray(0, byteCount)), checksum};
 }
 
 /** Throws when `encoded` is truncated or does not match its checksum. */
-export function decodeSamples(encoded: EncodedSamples): Sample[] {
+export function* decodeSamplesIncrementally(
+  encoded: EncodedSamples,
+): Incremental<Sample[]> {
   const bytes = toByteArray(encoded.deltas);
   const previousValues = new Array<number>(FIELD_COUNT).fill(0);
   let offset = 0;
@@ -107,9 +121,20 @@ export function decodeSamples(encoded: EncodedSamples): Sample[] {
       accuracy: readField(4, SAMPLE_SCALE.accuracy),
       segmentIndex: readField(5, 1),
     });
+    if (samples.length % SAMPLES_PER_INCREMENT === 0) {
+      yield;
+    }
   }
   if (checksum !== encoded.checksum) {
     throw new Error(`checksum is ${checksum}, expected ${encoded.checksum}`);
   }
   return samples;
+}
+
+export function encodeSamples(samples: readonly Sample[]): EncodedSamples {
+  return runToCompletion(encodeSamplesIncrementally(samples));
+}
+
+export function decodeSamples(encoded: EncodedSamples): Sample[] {
+  return runToCompletion(decodeSamplesIncrementally(encoded));
 }

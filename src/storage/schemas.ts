@@ -21,9 +21,14 @@ export const timestampSchema = v.pipe(
   v.check(text => !Number.isNaN(Date.parse(text))),
 );
 
-/** Its input is `EncodedSamples`. Parsing throws when they do not decode. */
+export const encodedSamplesSchema = v.object({
+  deltas: v.string(),
+  checksum: numberSchema,
+});
+
+/** Decodes without a yield. Parsing throws when the samples do not decode. */
 export const samplesSchema = v.pipe(
-  v.object({deltas: v.string(), checksum: numberSchema}),
+  encodedSamplesSchema,
   v.transform(decodeSamples),
 );
 
@@ -79,7 +84,7 @@ export const analysisSchema = v.nullable(
 );
 
 export const runDetailSchema = v.object({
-  samples: samplesSchema,
+  samples: encodedSamplesSchema,
   analysis: analysisSchema,
 });
 

@@ -20,7 +20,10 @@ const IDLE_STATE: ImportState = {
 interface ImporterDependencies {
   repository: Pick<Repository, 'addImportedRun'>;
   files: Pick<Files, 'pickFiles'>;
-  clock: Pick<Clock, 'getUtcOffsetMinutes' | 'yieldToEventLoop'>;
+  clock: Pick<
+    Clock,
+    'getUtcOffsetMinutes' | 'getMonotonicTimeMs' | 'yieldToEventLoop'
+  >;
   createId(): string;
 }
 
@@ -65,6 +68,7 @@ export function createActivityImporter({
     try {
       const run = await readActivity(file, {
         runId: createId(),
+        clock,
         getUtcOffsetMinutes: wallTimeMs =>
           clock.getUtcOffsetMinutes(wallTimeMs),
         async onProgress(fraction) {

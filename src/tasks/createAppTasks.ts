@@ -24,13 +24,13 @@ export interface AppTasks {
   importer: ActivityImporter;
   backup: BackupTask;
   exportRun(runId: string): Promise<void>;
-  /** Reads the permissions and the stored data. Can be repeated on failure. */
+  /** Reads the permissions and the stored data. Never rejects, and can be repeated. */
   launchApp(): Promise<void>;
   dispose(): void;
 }
 
 export function createAppTasks(services: Services): AppTasks {
-  const {clock, files, createId} = services;
+  const {clock, files, lifecycle, createId} = services;
   const repository = createRepository(services.keyValueStore, clock);
   const audioQueue = createAudioQueue(services.audio, clock);
   const locationMonitor = createLocationMonitor(services);
@@ -39,6 +39,24 @@ export function createAppTasks(services: Services): AppTasks {
     repository,
     audioQueue,
     locationMonitor,
+  });
+  let hasRecoveryFailed = false;
+
+  /** A failed read leaves the checkpoints stored, so it can be repeated. */
+  async function prepareRecovery(): Promise<void> {
+    hasRecoveryFailed = false;
+    try {
+      await recorder.prepareRecovery();
+    } catch {
+      hasRecoveryFailed = true;
+    }
+  }
+
+  const unsubscribeFromLifecycle = lifecycle.subscribe(isInForeground => {
+    const isIdle = recorder.store.getState().session.phase === 'idle';
+    if (isInForeground && isIdle && hasRecoveryFailed) {
+      prepareRecovery();
+    }
   });
 
   return {
@@ -55,10 +73,11 @@ export function createAppTasks(services: Services): AppTasks {
         repository.openStorage(),
       ]);
       if (repository.store.getState().status === 'ready') {
-        await recorder.prepareRecovery();
+        await prepareRecovery();
       }
     },
     dispose() {
+      unsubscribeFromLifecycle();
       recorder.dispose();
       locationMonitor.dispose();
     },

@@ -1,5 +1,9 @@
 import fc from 'fast-check';
-import {analyzeRace, compareRace} from '../../src/domain/analysis/race';
+import {
+  analyzeRaceIncrementally,
+  compareRace,
+} from '../../src/domain/analysis/race';
+import {runToCompletion} from '../../src/domain/incremental';
 import {getShadowMeters} from '../../src/domain/track';
 import {buildTrack, PROPERTY_OPTIONS, trackArbitrary} from './tracks';
 import type {Race} from '../../src/domain/analysis/race';
@@ -13,6 +17,10 @@ function buildRace(overrides: Partial<Race>): Race {
     outcome: 'win',
     ...overrides,
   };
+}
+
+function analyzeRace(race: Race) {
+  return runToCompletion(analyzeRaceIncrementally(race));
 }
 
 describe('compareRace', () => {

@@ -1,4 +1,4 @@
-import {METERS_PER_DEGREE} from '../../src/domain/geo';
+import {getDistanceMeters, METERS_PER_DEGREE} from '../../src/domain/geo';
 import {
   createRoute,
   decodeThumbnail,
@@ -6,6 +6,7 @@ import {
   encodeThumbnail,
   extendLiveRoute,
 } from '../../src/domain/route';
+import {hasPosition} from '../../src/domain/samples';
 import {buildSamples} from '../builders';
 import type {Position, Route, Sample} from '../../src/domain/models';
 
@@ -53,9 +54,9 @@ function createLiveRoute(samples: Sample[]) {
 }
 
 describe.each([
-  ['createRoute', createRoute, 500],
-  ['extendLiveRoute', createLiveRoute, 300],
-])('%s', (_, getRoute, maxPointCount) => {
+  ['createRoute', createRoute, 500, 0],
+  ['extendLiveRoute', createLiveRoute, 300, 0.02],
+])('%s', (_, getRoute, maxPointCount, maxEndFraction) => {
   test('draws no line across a pause', () => {
     expect(getRoute(buildSamples({pauseAtSeconds: [100, 200]}))).toHaveLength(
       3,
@@ -88,9 +89,16 @@ describe.each([
       expect(route.flat().length).toBeLessThanOrEqual(maxPointCount);
     });
 
-    test('keeps the start and the finish', () => {
+    test('keeps the start', () => {
       expect(samples[0]).toMatchObject({...route[0][0]});
-      expect(samples.at(-1)).toMatchObject({lat: route.flat().at(-1)?.lat});
+    });
+
+    test(`ends within ${maxEndFraction} of the diameter from the last sample`, () => {
+      const [lastSample] = samples.filter(hasPosition).slice(-1);
+      const [end] = route.flat().slice(-1);
+      expect(getDistanceMeters(end, lastSample)).toBeLessThanOrEqual(
+        maxEndFraction * 2 * radiusMeters,
+      );
     });
 
     test('keeps the shape', () => {
@@ -108,6 +116,14 @@ describe('createRoute', () => {
         {lat: 52.508993, lon: 13.4},
       ],
     ]);
+  });
+
+  test('draws a long run without a pause as one line', () => {
+    expect(createRoute(buildLaps(16_000, 5000))).toHaveLength(1);
+  });
+
+  test('keeps a pause that falls between two increments', () => {
+    expect(createRoute(buildLaps(16_000, 3000, 1000))).toHaveLength(3);
   });
 
   test('treats a line across the antimeridian as straight', () => {
@@ -129,6 +145,14 @@ describe('extendLiveRoute', () => {
     expect(extendLiveRoute(liveRoute, {...first, t: 1}).route).toBe(
       liveRoute.route,
     );
+  });
+
+  test('returns the same route for a step within its tolerance', () => {
+    const liveRoute = {
+      ...extendLiveRoute(EMPTY_LIVE_ROUTE, first),
+      toleranceMeters: 50,
+    };
+    expect(extendLiveRoute(liveRoute, second).route).toBe(liveRoute.route);
   });
 
   test('does not mutate its argument', () => {

@@ -1,7 +1,9 @@
+import {runToCompletion} from '../incremental';
 import {getCrossingSeconds} from '../track';
 import {METERS_PER_UNIT} from '../units';
 import {roundMeters, roundSeconds} from './precision';
 import {getTotalMeters} from './trackEnd';
+import type {Incremental} from '../incremental';
 import type {TrackPoint} from '../models';
 
 export interface BestDistance {
@@ -63,9 +65,9 @@ function mirrorTrack(points: readonly TrackPoint[]): TrackPoint[] {
  * optimum starts or ends at a point. A window that ends at a point of the
  * track starts at a point of the mirrored track.
  */
-export function computeFastestSeconds(
+export function* computeFastestSecondsIncrementally(
   track: readonly TrackPoint[],
-): Record<string, number> {
+): Incremental<Record<string, number>> {
   const totalMeters = getTotalMeters(track);
   const points = [{t: 0, cumMeters: 0}, ...track];
   const mirroredPoints = mirrorTrack(points);
@@ -73,6 +75,7 @@ export function computeFastestSeconds(
   for (const {key, meters} of BEST_DISTANCES) {
     // A 1 mi run is stored as 1609.34 m, 4 mm short of the true distance.
     if (totalMeters >= roundMeters(meters)) {
+      yield;
       const windowMeters =
         Math.min(meters, totalMeters) - WINDOW_EPSILON_METERS;
       fastestSecondsByDistance[key] = roundSeconds(
@@ -84,4 +87,10 @@ export function computeFastestSeconds(
     }
   }
   return fastestSecondsByDistance;
+}
+
+export function computeFastestSeconds(
+  track: readonly TrackPoint[],
+): Record<string, number> {
+  return runToCompletion(computeFastestSecondsIncrementally(track));
 }

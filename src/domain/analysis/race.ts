@@ -1,8 +1,10 @@
+import {SAMPLES_PER_INCREMENT} from '../incremental';
 import {roundToScale} from '../samples';
 import {getFraction, getShadowMeters, interpolateValue} from '../track';
 import {roundSeconds} from './precision';
 import {computeShadowSplitSeconds} from './splits';
 import {getArrivalSeconds, getEndSeconds, getTotalMeters} from './trackEnd';
+import type {Incremental} from '../incremental';
 import type {
   GapPoint,
   Outcome,
@@ -52,7 +54,7 @@ export function compareRace(race: Race): RaceComparison {
 }
 
 /** The gap at each runner point, up to the first one that beats the Shadow. */
-function computeGapPoints(race: Race): TimedGapPoint[] {
+function* computeGapPoints(race: Race): Incremental<TimedGapPoint[]> {
   const {runnerTrack, shadowTrack, shadowDelaySeconds} = race;
   const shadowTotalMeters = getTotalMeters(shadowTrack);
   const points: TimedGapPoint[] = [];
@@ -74,6 +76,9 @@ function computeGapPoints(race: Race): TimedGapPoint[] {
     });
     if (cumMeters >= shadowTotalMeters) {
       break;
+    }
+    if (points.length % SAMPLES_PER_INCREMENT === 0) {
+      yield;
     }
   }
   return points;
@@ -141,8 +146,10 @@ function getStoredShadowSplits(race: Race, units: Units): (number | null)[] {
   );
 }
 
-export function analyzeRace(race: Race): RaceAnalysis {
-  const points = computeGapPoints(race);
+export function* analyzeRaceIncrementally(
+  race: Race,
+): Incremental<RaceAnalysis> {
+  const points = yield* computeGapPoints(race);
   const isLoss = race.outcome === 'loss';
   const closestPoint = isLoss
     ? null

@@ -1,5 +1,5 @@
 import simplify from 'simplify-js';
-import {METERS_PER_DEGREE, RADIANS_PER_DEGREE} from '../geo';
+import {METERS_PER_DEGREE, RADIANS_PER_DEGREE, wrapLongitude} from '../geo';
 import {interpolateValue} from '../track';
 import type {Position, Route} from '../models';
 
@@ -40,8 +40,7 @@ function projectRoute(route: Route): Polyline[] {
     METERS_PER_DEGREE * Math.cos(origin.lat * RADIANS_PER_DEGREE);
   return route.map(segment =>
     segment.map(position => ({
-      // Wrapped to ±180°, for a route that crosses the antimeridian.
-      x: (((position.lon - origin.lon + 540) % 360) - 180) * metersPerLonDegree,
+      x: wrapLongitude(position.lon - origin.lon) * metersPerLonDegree,
       y: (position.lat - origin.lat) * METERS_PER_DEGREE,
       position,
     })),

@@ -4,7 +4,7 @@ import type {Fix, Position} from '../models';
 import type {RunClock} from './runClock';
 
 export const MAX_ACCURACY_METERS = 30;
-const MAX_SPEED_METERS_PER_SECOND = 12;
+export const MAX_SPEED_METERS_PER_SECOND = 12;
 const RELOCATION_FIX_COUNT = 3;
 /** One accepted fix from the future would make every later fix out of order. */
 const MAX_FUTURE_MS = 2000;

@@ -1,7 +1,7 @@
 import {getDisplacementSpeed} from './fixFilter';
 import type {TimedFix} from './fixFilter';
 
-const STOP_SPEED_METERS_PER_SECOND = 0.5;
+export const STOP_SPEED_METERS_PER_SECOND = 0.5;
 const RESUME_SPEED_METERS_PER_SECOND = 1;
 const REPORTED_SPEED_COUNT = 3;
 const DISPLACEMENT_WINDOW_MS = 10_000;

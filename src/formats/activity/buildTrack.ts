@@ -5,6 +5,7 @@ import {applyPauses} from './pauses';
 import {isTooFast, limitStepSpeeds, removePositionSpikes} from './spikes';
 import {createSteps, getElapsedSeconds} from './steps';
 import {applyTotalDistance} from './totalDistance';
+import type {Incremental} from '../../domain/incremental';
 import type {Position, Sample, TrackPoint} from '../../domain/models';
 import type {Activity, ActivityPoint, Step, TimedPoint} from './types';
 
@@ -131,10 +132,10 @@ function accumulateSteps(steps: readonly Step[]): ImportedTrack {
   };
 }
 
-function measureTrack(
+function* measureTrack(
   timedPoints: readonly TimedPoint[],
   activity: Activity,
-): ImportedTrack {
+): Incremental<ImportedTrack> {
   if (activity.points.length === 1) {
     throw new ImportError('no_distance');
   }
@@ -143,15 +144,22 @@ function measureTrack(
   if (getElapsedSeconds(points[0], lastPoint) < MIN_ELAPSED_SECONDS) {
     throw new ImportError('timestamps_do_not_advance');
   }
-  const steps = createSteps(removePositionSpikes(points));
+  yield;
+  const plausiblePoints = removePositionSpikes(points);
+  yield;
+  const steps = createSteps(plausiblePoints);
+  yield;
   applyPauses(steps, activity);
   limitStepSpeeds(steps);
   applyTotalDistance(steps, activity);
+  yield;
   return accumulateSteps(steps);
 }
 
 /** Turns the points of a file into the samples of an ordinary run. */
-export function buildTrack(activity: Activity): ImportedTrack {
+export function* buildTrackIncrementally(
+  activity: Activity,
+): Incremental<ImportedTrack> {
   if (activity.points.length === 0) {
     throw new ImportError('no_track_points');
   }
@@ -161,7 +169,7 @@ export function buildTrack(activity: Activity): ImportedTrack {
   }
   const track = timedPoints.every(isExportedPoint)
     ? restoreExportedTrack(timedPoints, activity)
-    : measureTrack(timedPoints, activity);
+    : yield* measureTrack(timedPoints, activity);
 
   // Totals that the file states have not passed the checks on single steps.
   const {t, cumMeters} = track.samples[track.samples.length - 1];

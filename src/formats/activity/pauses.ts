@@ -1,10 +1,10 @@
-import {MAX_SPEED_METERS_PER_SECOND} from './spikes';
+import {MAX_SPEED_METERS_PER_SECOND} from '../../domain/run/fixFilter';
+import {STOP_SPEED_METERS_PER_SECOND} from '../../domain/run/speed';
 import {sumSteps} from './steps';
 import type {Activity, PauseInterval, Step} from './types';
 
 /** A longer step is a gap in the recording. */
 const MAX_RECORDING_INTERVAL_SECONDS = 30;
-const STOP_SPEED_METERS_PER_SECOND = 0.5;
 /** A runner who resumes further away moved during the pause. */
 const MAX_STOP_METERS = 50;
 /** A shorter difference is rounding or the recording interval, not a pause. */

@@ -1,8 +1,8 @@
+import {MAX_SPEED_METERS_PER_SECOND} from '../../domain/run/fixFilter';
 import {ImportError} from '../ImportError';
 import {getElapsedSeconds, getLineMeters} from './steps';
 import type {Step, TimedPoint} from './types';
 
-export const MAX_SPEED_METERS_PER_SECOND = 12;
 /** No runner turns back on the spot at this speed. */
 const MIN_SPIKE_SPEED_METERS_PER_SECOND = 6;
 /** The path through a spike is at least this many times the direct path. */

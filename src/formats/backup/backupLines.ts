@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 import {encodeSamples} from '../../storage/sampleCodec';
 import {
+  analysisSchema,
   countSchema,
-  runDetailSchema,
   runSummarySchema,
   samplesSchema,
   shadowRacesSchema,
@@ -39,7 +39,8 @@ export const bodyLineSchema = v.variant('type', [
   v.object({
     type: v.literal('run'),
     summary: runSummarySchema,
-    ...runDetailSchema.entries,
+    samples: samplesSchema,
+    analysis: analysisSchema,
   }),
   v.object({type: v.literal('settings'), ...portableSettingsSchema.entries}),
   trailerSchema,

@@ -1,4 +1,5 @@
-import {createRunRecord} from '../../domain/runRecord';
+import {createRunRecordIncrementally} from '../../domain/runRecord';
+import type {Incremental} from '../../domain/incremental';
 import type {
   RunHeader,
   RunRecord,
@@ -14,12 +15,12 @@ export function createFinishedRecord(input: {
   shadow: ShadowRecord | null;
   /** Omitted when the time of the finish is unknown. */
   wallTimeMs?: number;
-}): RunRecord {
+}): Incremental<RunRecord> {
   const {header, result, samples, shadow, wallTimeMs = -Infinity} = input;
   // The lower bound also applies after the system clock was set back.
   const earliestEndMs =
     Date.parse(header.startedAt) + result.movingSeconds * 1000;
-  return createRunRecord({
+  return createRunRecordIncrementally({
     header,
     result,
     samples: [...samples],

@@ -7,6 +7,7 @@ import {createFinishedRecord} from './createFinishedRecord';
 import {createRunLog} from './createRunLog';
 import {playCues} from './playCues';
 import {readClock} from './readClock';
+import type {Incremental} from '../../domain/incremental';
 import type {
   Route,
   RunCheckpoint,
@@ -33,7 +34,7 @@ export interface RecordingOptions {
   lockScreen: LockScreen;
   onChange(): void;
   /** `record` is null when the run ended before its first accepted fix. */
-  onFinish(record: RunRecord | null): void;
+  onFinish(record: Incremental<RunRecord> | null): void;
 }
 
 /** One run from the end of its countdown: feeds `stepRun`, applies its effects. */
@@ -105,7 +106,9 @@ export function createRecording(
     );
   }
 
-  function createRecord(result: RunResult | null): RunRecord | null {
+  function createRecord(
+    result: RunResult | null,
+  ): Incremental<RunRecord> | null {
     if (!log || !result) {
       return null;
     }

@@ -1,6 +1,7 @@
 import {createStore} from 'zustand/vanilla';
 import {createRunState} from '../../domain/run/createRunState';
 import {getRunStatus} from '../../domain/run/getRunStatus';
+import {runInTimeSlices} from '../../services/runInTimeSlices';
 import {createLockScreen} from './createLockScreen';
 import {createRecording} from './createRecording';
 import {playCues} from './playCues';
@@ -11,6 +12,7 @@ import {
   loadRecoveredRun,
 } from './recovery';
 import {startCountdown} from './startCountdown';
+import type {Incremental} from '../../domain/incremental';
 import type {
   RunCheckpoint,
   RunPlan,
@@ -81,8 +83,11 @@ export function createRunRecorder(
     }
   }
 
-  async function commitRecord(record: RunRecord | null): Promise<void> {
-    if (record) {
+  async function commitRecord(
+    computation: Incremental<RunRecord> | null,
+  ): Promise<void> {
+    if (computation) {
+      const record = await runInTimeSlices(computation, clock);
       await repository.commitFinishedRun(record);
       setSession({phase: 'finished', runId: record.summary.id});
     } else {
@@ -90,7 +95,7 @@ export function createRunRecorder(
     }
   }
 
-  function endSession(record: RunRecord | null): void {
+  function endSession(record: Incremental<RunRecord> | null): void {
     const unsubscribe = unsubscribeFromFixes;
     recording = null;
     progressSurface.clearProgress();

@@ -2,6 +2,7 @@ import {getEndSeconds, getTotalMeters} from '../../domain/analysis/trackEnd';
 import {createRunState} from '../../domain/run/createRunState';
 import {stepRun} from '../../domain/run/stepRun';
 import {createFinishedRecord} from './createFinishedRecord';
+import type {Incremental} from '../../domain/incremental';
 import type {RunCheckpoint, RunRecord, ShadowRecord} from '../../domain/models';
 import type {ClockReading} from '../../domain/run/runClock';
 import type {Repository} from '../../storage/types';
@@ -43,7 +44,7 @@ export async function loadRecoveredRun(
 export function finishRecoveredRun(
   {checkpoint: {header, samples}, shadow}: RecoveredRun,
   reading: ClockReading,
-): RunRecord | null {
+): Incremental<RunRecord> | null {
   const state = createRunState(
     {plan: header, shadowTrack: shadow && shadow.track},
     reading,

@@ -1,6 +1,5 @@
+import {COUNTDOWN_SECONDS} from '../../domain/runStatus';
 import type {Clock, Unsubscribe} from '../../services/types';
-
-const COUNTDOWN_SECONDS = 3;
 
 /** Calls `onSecond` with 3 at once, then with 2 and 1. The result cancels it. */
 export function startCountdown(
