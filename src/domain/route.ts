@@ -187,3 +187,17 @@ export function extendLiveRoute(
     ? simplifyTail(extended)
     : extended;
 }
+
+/** The live route of a run that resumes after `samples`. */
+export function* restoreLiveRouteIncrementally(
+  samples: readonly Sample[],
+): Incremental<LiveRoute> {
+  let liveRoute = EMPTY_LIVE_ROUTE;
+  for (let index = 0; index < samples.length; index += SAMPLES_PER_INCREMENT) {
+    liveRoute = samples
+      .slice(index, index + SAMPLES_PER_INCREMENT)
+      .reduce(extendLiveRoute, liveRoute);
+    yield;
+  }
+  return liveRoute;
+}

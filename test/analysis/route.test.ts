@@ -5,7 +5,9 @@ import {
   EMPTY_LIVE_ROUTE,
   encodeThumbnail,
   extendLiveRoute,
+  restoreLiveRouteIncrementally,
 } from '../../src/domain/route';
+import {runToCompletion} from '../../src/domain/incremental';
 import {hasPosition} from '../../src/domain/samples';
 import {buildSamples} from '../builders';
 import type {Position, Route, Sample} from '../../src/domain/models';
@@ -160,6 +162,13 @@ describe('extendLiveRoute', () => {
     extendLiveRoute(liveRoute, second);
     expect(liveRoute.route).toEqual([[{lat: 52.5, lon: 13.4}]]);
   });
+});
+
+test('restores the live route that the same samples built one by one', () => {
+  const samples = buildLaps(1600, 2500, 900);
+  expect(runToCompletion(restoreLiveRouteIncrementally(samples)).route).toEqual(
+    createLiveRoute(samples),
+  );
 });
 
 describe('thumbnail', () => {

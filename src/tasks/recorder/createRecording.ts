@@ -1,3 +1,4 @@
+import {EMPTY_LIVE_ROUTE} from '../../domain/route';
 import {createRunState} from '../../domain/run/createRunState';
 import {getRunStatus} from '../../domain/run/getRunStatus';
 import {stepRun} from '../../domain/run/stepRun';
@@ -9,8 +10,6 @@ import {playCues} from './playCues';
 import {readClock} from './readClock';
 import type {Incremental} from '../../domain/incremental';
 import type {
-  Route,
-  RunCheckpoint,
   RunPlan,
   RunRecord,
   RunResult,
@@ -21,16 +20,15 @@ import type {Unsubscribe} from '../../services/types';
 import type {ActiveRun} from '../types';
 import type {LockScreen} from './createLockScreen';
 import type {RunLog} from './createRunLog';
-import type {RecorderDependencies} from './types';
+import type {RecorderDependencies, ResumedRun} from './types';
 
 const TICK_MS = 1000;
-const EMPTY_ROUTE: Route = [];
 
 export interface RecordingOptions {
   plan: RunPlan;
   shadow: ShadowRecord | null;
   /** The run to continue; null for a new run. */
-  checkpoint: RunCheckpoint | null;
+  checkpoint: ResumedRun | null;
   lockScreen: LockScreen;
   onChange(): void;
   /** `record` is null when the run ended before its first accepted fix. */
@@ -68,9 +66,7 @@ export function createRecording(
     checkpoint?.samples.at(-1),
   );
   let status = getRunStatus(state);
-  let log: RunLog | null =
-    checkpoint &&
-    createRunLog(repository, checkpoint.header, checkpoint.samples);
+  let log: RunLog | null = checkpoint && createRunLog(repository, checkpoint);
   let cancelTick: Unsubscribe | null = null;
 
   function createNewLog(): RunLog {
@@ -81,7 +77,11 @@ export function createRecording(
       startedAt: new Date(wallTimeMs).toISOString(),
       utcOffsetMinutes: clock.getUtcOffsetMinutes(wallTimeMs),
     };
-    return createRunLog(repository, header, []);
+    return createRunLog(repository, {
+      header,
+      samples: [],
+      liveRoute: EMPTY_LIVE_ROUTE,
+    });
   }
 
   function writeCheckpoint(): void {
@@ -165,7 +165,7 @@ export function createRecording(
       plan,
       shadow: shadow && shadow.summary,
       status,
-      route: log?.getRoute() ?? EMPTY_ROUTE,
+      route: log?.getRoute() ?? EMPTY_LIVE_ROUTE.route,
       runnerPosition:
         lastSample && hasPosition(lastSample)
           ? {lat: lastSample.lat, lon: lastSample.lon}

@@ -1,4 +1,4 @@
-import {EMPTY_LIVE_ROUTE, extendLiveRoute} from '../../domain/route';
+import {extendLiveRoute} from '../../domain/route';
 import type {
   Route,
   RunCheckpoint,
@@ -6,6 +6,7 @@ import type {
   Sample,
 } from '../../domain/models';
 import type {Repository} from '../../storage/types';
+import type {ResumedRun} from './types';
 
 const CHECKPOINT_SAMPLE_COUNT = 10;
 
@@ -24,12 +25,12 @@ export interface RunLog {
 
 export function createRunLog(
   repository: Repository,
-  header: RunHeader,
-  storedSamples: readonly Sample[],
+  start: Omit<ResumedRun, 'state'>,
 ): RunLog {
+  const {header} = start;
   const writer = repository.createCheckpointWriter(header);
-  const samples = [...storedSamples];
-  let liveRoute = samples.reduce(extendLiveRoute, EMPTY_LIVE_ROUTE);
+  const samples = [...start.samples];
+  let {liveRoute} = start;
   let submittedSampleCount = samples.length;
   let hasWriteFailed = false;
 

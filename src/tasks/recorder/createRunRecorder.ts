@@ -1,4 +1,5 @@
 import {createStore} from 'zustand/vanilla';
+import {restoreLiveRouteIncrementally} from '../../domain/route';
 import {createRunState} from '../../domain/run/createRunState';
 import {getRunStatus} from '../../domain/run/getRunStatus';
 import {runInTimeSlices} from '../../services/runInTimeSlices';
@@ -22,10 +23,10 @@ import type {
 import type {Unsubscribe} from '../../services/types';
 import type {RecorderSession, RecorderState, RunRecorder} from '../types';
 import type {Recording, RecordingOptions} from './createRecording';
-import type {RecorderDependencies} from './types';
+import type {RecorderDependencies, ResumedRun} from './types';
 
 interface SessionOptions {
-  checkpoint: RunCheckpoint | null;
+  checkpoint: ResumedRun | null;
   skipCountdown: boolean;
 }
 
@@ -221,8 +222,12 @@ export function createRunRecorder(
     resumeRecoverableRun: () =>
       resolveCheckpoint(async stored => {
         const {checkpoint, shadow} = await loadRecoveredRun(repository, stored);
+        const liveRoute = await runInTimeSlices(
+          restoreLiveRouteIncrementally(checkpoint.samples),
+          clock,
+        );
         beginSession(checkpoint.header, shadow, {
-          checkpoint,
+          checkpoint: {...checkpoint, liveRoute},
           skipCountdown: true,
         });
       }),
