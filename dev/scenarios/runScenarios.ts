@@ -129,9 +129,9 @@ export const RUN_SCENARIOS: Scenario[] = [
       await preview.setControls({hasGpsOutage: false});
       await driver.advanceLocked(700);
       await captureScreen('active');
+      await driver.captureDuringHold('finish-hold');
       await page.getByRole('button', {name: 'Finish run'}).click();
       await captureScreen('short-tap');
-      await driver.captureDuringHold('finish-hold');
       await preview.setControls({locationAccess: 'refused'});
       await preview.advanceTime(2);
       await captureScreen('permission-revoked');

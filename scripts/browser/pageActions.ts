@@ -1,6 +1,6 @@
 import type {Locator, Page} from 'playwright-core';
 
-const CONTROL_ROLES = ['button', 'tab', 'radio'] as const;
+const CONTROL_ROLES = ['button', 'radio'] as const;
 
 /** The topmost visible control with this accessible name. */
 export function findControl(page: Page, name: string | RegExp): Locator {

@@ -12,7 +12,13 @@ const server = await createServer({
   configFile: path.join(import.meta.dirname, '../../dev/vite.config.mts'),
   cacheDir: cacheDirectory,
   logLevel: 'warn',
-  server: {host: '127.0.0.1', port: 0, watch: null, forwardConsole: false},
+  server: {
+    host: '127.0.0.1',
+    port: 0,
+    watch: null,
+
+    forwardConsole: false,
+  },
 });
 
 process.once('disconnect', async () => {

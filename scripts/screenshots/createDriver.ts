@@ -8,7 +8,7 @@ const COLOR_SCHEMES = ['light', 'dark'] as const;
 /** Longer than the slowest animation. */
 const ANIMATION_DELAY_MS = 1100;
 const RENDER_DELAY_MS = 250;
-const PARTIAL_HOLD_MS = 450;
+const PARTIAL_HOLD_MS = 600;
 
 /** Writes `<pathPrefix>-<screen>-<appearance>.png` for each capture. */
 export function createDriver(
@@ -16,18 +16,12 @@ export function createDriver(
   pathPrefix: string,
   units: Units,
 ): Driver {
-  async function captureAppearances(
-    name: string,
-    prepareScreen?: () => Promise<void>,
-    restoreScreen?: () => Promise<void>,
-  ): Promise<void> {
+  async function captureScreen(name: string): Promise<void> {
     await page.waitForTimeout(ANIMATION_DELAY_MS);
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({colorScheme});
       await page.waitForTimeout(RENDER_DELAY_MS);
-      await prepareScreen?.();
       await page.screenshot({path: `${pathPrefix}-${name}-${colorScheme}.png`});
-      await restoreScreen?.();
     }
   }
 
@@ -60,22 +54,22 @@ export function createDriver(
       await page.mouse.move(10, 300);
       await page.mouse.wheel(0, pixels);
     },
-    captureScreen: name => captureAppearances(name),
+    captureScreen,
     async captureWithKeyboard(name) {
       await page.evaluate(() => document.body.classList.add('has-keyboard'));
-      await captureAppearances(name);
+      await captureScreen(name);
       await page.evaluate(() => document.body.classList.remove('has-keyboard'));
     },
-    captureDuringHold: name =>
-      captureAppearances(
-        name,
-        async () => {
-          await findControl(page, 'Finish run').hover();
-          await page.mouse.down();
-          await page.waitForTimeout(PARTIAL_HOLD_MS);
-        },
-        () => page.mouse.up(),
-      ),
+    async captureDuringHold(name) {
+      // With the page's timers paused, a slow screenshot cannot complete the hold.
+      await findControl(page, 'Finish run').hover();
+      await page.clock.pauseAt(Date.now() + RENDER_DELAY_MS);
+      await page.mouse.down();
+      await page.clock.runFor(PARTIAL_HOLD_MS);
+      await captureScreen(name);
+      await page.mouse.up();
+      await page.clock.resume();
+    },
     async corruptKey(key) {
       await page.evaluate(
         storedKey => window.preview.keyValueStore.setMany({[storedKey]: '{'}),

@@ -28,7 +28,7 @@ export const BUTTON_COLORS = {
   disabled: {fill: 'divider', text: 'secondaryText'},
 } satisfies Record<string, ButtonColors>;
 
-interface ButtonProps {
+export interface ButtonProps {
   label: string;
   onPress(): void;
   variant?: Exclude<keyof typeof BUTTON_COLORS, 'disabled'>;

@@ -1,13 +1,13 @@
-import {useMemo, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useServices} from '../contexts/ServicesContext';
 import {useSettings} from '../contexts/useSettings';
-import type {Sample} from '../domain/models';
-import {createRoute} from '../domain/route';
-import type {MapViewProps} from '../services/types';
+import type {Route, Sample} from '../domain/models';
+import type {MapMarker, MapViewProps} from '../services/types';
 import {layout} from '../theme/layout';
 import {useCardSurface} from './Card';
 import {RouteLine} from './RouteLine';
+import {useFinishedRoute} from './useFinishedRoute';
 import {useMeasuredSize} from './useMeasuredSize';
 
 /** Fills its parent with the plain route line. */
@@ -48,26 +48,22 @@ export function RouteMap({route, markers}: MapViewProps): ReactNode {
   );
 }
 
-/** The map of a finished run. It is blank while `samples` is undefined. */
-export function FinishedRouteMap({samples}: {samples?: Sample[]}): ReactNode {
-  const mapProps = useMemo((): MapViewProps => {
-    const route = createRoute(samples ?? []);
-    const positions = route.flat();
-    if (positions.length === 0) {
-      return {route: [], markers: []};
-    }
-    return {
-      route,
-      markers: [
+function getEndMarkers(route: Route): MapMarker[] {
+  const positions = route.flat();
+  return positions.length === 0
+    ? []
+    : [
         {kind: 'start', position: positions[0]},
         {kind: 'finish', position: positions[positions.length - 1]},
-      ],
-    };
-  }, [samples]);
+      ];
+}
 
+/** The map of a finished run. It is blank while `samples` is undefined. */
+export function FinishedRouteMap({samples}: {samples?: Sample[]}): ReactNode {
+  const route = useFinishedRoute(samples);
   return (
     <View style={styles.finishedMap}>
-      <RouteMap {...mapProps} />
+      <RouteMap route={route} markers={getEndMarkers(route)} />
     </View>
   );
 }

@@ -1,9 +1,9 @@
-import {useState, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTasks} from '../contexts/TasksContext';
 import {useRepositoryState} from '../contexts/useTaskState';
 import {formatCount} from '../domain/format';
+import {AsyncButton} from './AsyncButton';
 import {Banner} from './Banner';
-import {Button} from './Button';
 import {showSaveError, showSuccessToast} from './Toasts';
 
 /** Shown while the final write of a run has failed. */
@@ -12,14 +12,11 @@ export function UnsavedRunBanner(): ReactNode {
   const hasUnsavedRun = useRepositoryState(
     state => state.unsavedRunIds.length > 0,
   );
-  const [isBusy, setIsBusy] = useState(false);
 
   async function retrySave(): Promise<void> {
-    setIsBusy(true);
     await repository
       .retryUnsavedRuns()
       .then(() => showSuccessToast('Run saved'), showSaveError);
-    setIsBusy(false);
   }
 
   return (
@@ -30,10 +27,10 @@ export function UnsavedRunBanner(): ReactNode {
         title="Run not saved yet"
         message="Free up space on your iPhone, and keep Yesterpace open until it saves."
         trailing={
-          <Button
+          <AsyncButton
             variant="text"
             label="Retry"
-            isBusy={isBusy}
+
             onPress={retrySave}
           />
         }

@@ -31,7 +31,7 @@ export function FloatingTabBar({
         fadeHeight={layout.tabBarHeight - 8}
       />
       <View
-        role="tablist"
+        accessibilityRole="tabbar"
         style={[
           styles.bar,
           {
@@ -40,12 +40,12 @@ export function FloatingTabBar({
             boxShadow: `0 2px 20px 2px ${colors.dropShadow}`,
           },
         ]}>
+        {/* The items are buttons, because iOS has no trait for role "tab". */}
         {state.routes.map(({key, name}, index) => {
           const isSelected = index === state.index;
           return (
             <Touchable
               key={key}
-              role="tab"
               aria-label={name}
               aria-selected={isSelected}
               onPress={() => {

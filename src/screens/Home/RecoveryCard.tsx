@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
+import {AsyncButton} from '../../components/AsyncButton';
 import {Button} from '../../components/Button';
 import {Card, Divider} from '../../components/Card';
 import {SpotIllustration} from '../../components/illustrations/SpotIllustration';
@@ -58,14 +59,14 @@ export function RecoveryCard({run, canResume}: RecoveryCardProps): ReactNode {
       />
       <View style={styles.actions}>
         {canResume && (
-          <Button
+          <AsyncButton
             label="Resume"
             onPress={() =>
               recorder.resumeRecoverableRun().catch(showRecoveryError)
             }
           />
         )}
-        <Button
+        <AsyncButton
           variant="tinted"
           label="Save"
           onPress={() => recorder.saveRecoverableRun().catch(showRecoveryError)}

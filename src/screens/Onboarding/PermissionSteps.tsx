@@ -1,4 +1,5 @@
-import {useState, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
+import {AsyncButton} from '../../components/AsyncButton';
 import {Button} from '../../components/Button';
 import {ListGroup} from '../../components/ListRows';
 import {LocationBlockedCard} from '../../components/LocationBlockedCard';
@@ -13,26 +14,6 @@ export interface StepProps {
   onContinue(): void;
 }
 
-/** Runs `requestAccess`, and ignores taps while its prompt is open. */
-function PromptButton({
-  requestAccess,
-}: {
-  requestAccess(): Promise<void>;
-}): ReactNode {
-  const [isBusy, setIsBusy] = useState(false);
-  return (
-    <Button
-      label="Continue"
-      isBusy={isBusy}
-      onPress={async () => {
-        setIsBusy(true);
-        await requestAccess();
-        setIsBusy(false);
-      }}
-    />
-  );
-}
-
 /** One step, because iOS grants background access only after basic access. */
 export function LocationStep({position, onContinue}: StepProps): ReactNode {
   const {access, blockedAccess, requestLocation, requestBackgroundLocation} =
@@ -45,7 +26,7 @@ export function LocationStep({position, onContinue}: StepProps): ReactNode {
         illustration="location"
         title="Measure every metre"
         message="Yesterpace uses your precise location to record distance and pace, and to know how far behind your Shadow is."
-        footer={<PromptButton requestAccess={requestLocation} />}
+        footer={<AsyncButton label="Continue" onPress={requestLocation} />}
       />
     );
   }
@@ -69,8 +50,9 @@ export function LocationStep({position, onContinue}: StepProps): ReactNode {
           : 'With location set to Always, recording and signals continue while the screen is locked. GPS stops when your run ends.'
       }
       footer={
-        <PromptButton
-          requestAccess={() => requestBackgroundLocation().then(onContinue)}
+        <AsyncButton
+          label="Continue"
+          onPress={() => requestBackgroundLocation().then(onContinue)}
         />
       }
     />
@@ -108,8 +90,9 @@ export function NotificationStep({position, onContinue}: StepProps): ReactNode {
       title="See your lead at a glance"
       message="Allow notifications so that time, distance and gap can always show on your lock screen. You only get them during a run."
       footer={
-        <PromptButton
-          requestAccess={async () => {
+        <AsyncButton
+          label="Continue"
+          onPress={async () => {
             if ((await requestNotifications()) !== 'refused') {
               onContinue();
             }

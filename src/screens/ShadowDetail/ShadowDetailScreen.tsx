@@ -10,7 +10,11 @@ import {Screen, useContentStyle} from '../../components/Screen';
 import {Touchable} from '../../components/Touchable';
 import {useDeletion} from '../../contexts/useDeletion';
 import {useUnits, useUpdateSettings} from '../../contexts/useSettings';
-import {useRacesByShadow, useShadow} from '../../contexts/useShadows';
+import {
+  useRacesByShadow,
+  useShadow,
+  useShadowRecord,
+} from '../../contexts/useShadows';
 import {useToday} from '../../contexts/useToday';
 import {formatTimeGain} from '../../domain/format';
 import {formatDay} from '../../domain/formatDate';
@@ -69,6 +73,7 @@ export function ShadowDetailScreen({
   const contentStyle = useContentStyle('footer');
   const updateSettings = useUpdateSettings();
   const shadow = useShadow(shadowId);
+  const loadedShadow = useShadowRecord(shadowId);
   const races = useRacesByShadow().get(shadowId) ?? [];
 
   function selectShadow(): void {
@@ -83,13 +88,25 @@ export function ShadowDetailScreen({
   return (
     <Screen
       header={<BackHeader title="Shadow" />}
-      footer={<Button label="Race this Shadow" onPress={selectShadow} />}>
+      footer={
+        <Button
+          label="Race this Shadow"
+          isDisabled={loadedShadow.status === 'unreadable'}
+          onPress={selectShadow}
+        />
+      }>
       <FlatList
         contentContainerStyle={contentStyle}
         data={races}
         initialNumToRender={4}
         renderItem={({item}) => <RaceCard run={item} />}
-        ListHeaderComponent={<ShadowOverview shadow={shadow} races={races} />}
+        ListHeaderComponent={
+          <ShadowOverview
+            shadow={shadow}
+            loadedShadow={loadedShadow}
+            races={races}
+          />
+        }
         ListFooterComponent={<DeleteRow shadow={shadow} />}
         ListEmptyComponent={
           <Banner

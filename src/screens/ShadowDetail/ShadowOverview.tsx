@@ -13,21 +13,29 @@ import {getRunMetrics, Metric, MetricRow} from '../../components/Metric';
 import {formatRecord, RecentResults} from '../../components/RaceRecord';
 import {FinishedRouteMap} from '../../components/RouteMap';
 import {Fill, Row} from '../../components/Row';
+import type {LoadedRecord} from '../../contexts/useLoadedRecord';
 import {useUnits} from '../../contexts/useSettings';
-import {useShadowRecord} from '../../contexts/useShadows';
 import {getBestRace} from '../../domain/analysis/shadowHistory';
 import {formatDuration, UNKNOWN_TIME} from '../../domain/format';
-import type {RunSummary, ShadowSummary} from '../../domain/models';
+import type {
+  RunSummary,
+  ShadowRecord,
+  ShadowSummary,
+} from '../../domain/models';
 import {useRootNavigation} from '../../navigation/useRootNavigation';
 import {layout} from '../../theme/layout';
 import {TrendChart} from './TrendChart';
 
 interface ShadowOverviewProps {
   shadow: ShadowSummary;
+  loadedShadow: LoadedRecord<ShadowRecord>;
   races: RunSummary[];
 }
 
-function ProfileCard({shadow, races}: ShadowOverviewProps): ReactNode {
+function ProfileCard({
+  shadow,
+  races,
+}: Omit<ShadowOverviewProps, 'loadedShadow'>): ReactNode {
   const units = useUnits();
   const navigation = useRootNavigation();
   const params = {shadowId: shadow.id};
@@ -69,8 +77,11 @@ function ProfileCard({shadow, races}: ShadowOverviewProps): ReactNode {
   );
 }
 
-function ShadowRoute({shadow}: {shadow: ShadowSummary}): ReactNode {
-  const {status, record} = useShadowRecord(shadow.id);
+function ShadowRoute({
+  shadow,
+  loadedShadow,
+}: Omit<ShadowOverviewProps, 'races'>): ReactNode {
+  const {status, record} = loadedShadow;
   if (status === 'unreadable') {
     return (
       <Banner
@@ -99,6 +110,7 @@ function ShadowRoute({shadow}: {shadow: ShadowSummary}): ReactNode {
 /** Everything above the list of races. */
 export function ShadowOverview({
   shadow,
+  loadedShadow,
   races,
 }: ShadowOverviewProps): ReactNode {
   const bestRace = getBestRace(races, shadow);
@@ -117,7 +129,7 @@ export function ShadowOverview({
           />
         </Card>
       </Row>
-      <ShadowRoute shadow={shadow} />
+      <ShadowRoute shadow={shadow} loadedShadow={loadedShadow} />
       <TrendChart races={races} />
       <SectionHeader title="Races" />
     </View>

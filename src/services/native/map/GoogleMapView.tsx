@@ -1,4 +1,10 @@
-import {useEffect, useState, useSyncExternalStore, type ReactNode} from 'react';
+import {
+  useEffect,
+  useMemo,
+  useState,
+  useSyncExternalStore,
+  type ReactNode,
+} from 'react';
 import {StyleSheet} from 'react-native';
 import MapView, {
   Marker,
@@ -40,29 +46,38 @@ export function GoogleMapView({route, markers}: MapViewProps): ReactNode {
     appLifecycle.subscribe,
     appLifecycle.isInForeground,
   );
-  const positions = [...route.flat(), ...markers.map(({position}) => position)];
+  // The markers move with each fix; the route and the style seldom change.
+  const mapStyle = useMemo(() => createMapStyle(theme), [theme]);
+  const polylines = useMemo(
+    () => route.map(segment => segment.map(convertPosition)),
+    [route],
+  );
+  const region = useMemo(
+    () => (route.length > 0 ? getRegion(route.flat()) : null),
+    [route],
+  );
 
   // Unmounting in the background stops tile requests and frees the map's
   // memory, which makes iOS less likely to terminate the app during a run.
-  if (!isSdkInitialized || !isInForeground || positions.length === 0) {
+  if (!isSdkInitialized || !isInForeground || !region) {
     return null;
   }
 
   return (
     <MapView
       provider={PROVIDER_GOOGLE}
-      region={getRegion(positions)}
-      customMapStyle={createMapStyle(theme)}
+      region={region}
+      customMapStyle={mapStyle}
       userInterfaceStyle={theme.isDark ? 'dark' : 'light'}
       scrollEnabled={false}
       zoomEnabled={false}
       rotateEnabled={false}
       pitchEnabled={false}
       style={styles.map}>
-      {route.map((segment, segmentIndex) => (
+      {polylines.map((coordinates, segmentIndex) => (
         <Polyline
           key={segmentIndex}
-          coordinates={segment.map(convertPosition)}
+          coordinates={coordinates}
           strokeColor={theme.colors.runner}
           strokeWidth={4}
         />
