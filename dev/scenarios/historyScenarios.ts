@@ -45,6 +45,9 @@ export const HISTORY_SCENARIOS: Scenario[] = [
       await tapControl('Cancel');
       await tapControl(/^Free run, Tue 5/);
       await captureScreen('result-free');
+      await tapControl('Delete run');
+      await captureScreen('result-delete-confirmation');
+      await tapControl('Cancel');
       await tapControl('Name this run');
       await captureWithKeyboard('rename');
       await tapControl('Cancel');

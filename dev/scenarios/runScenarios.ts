@@ -157,6 +157,7 @@ export const RUN_SCENARIOS: Scenario[] = [
       await launchApp({controls: {speedMetersPerSecond: 5}});
       await tapControl('Start run');
       await preview.advanceTime(50);
+      await captureScreen('active-without-target');
       await finishRun(driver);
       await captureScreen('under-60-seconds');
     },

@@ -15,7 +15,7 @@ const server = await createServer({
   server: {
     host: '127.0.0.1',
     port: 0,
-    watch: null,
+    watch: {ignored: ['**']},
 
     forwardConsole: false,
   },

@@ -1,6 +1,7 @@
 import type {PropsWithChildren, ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
 import type {ColorName} from '../theme/colors';
+import {layout} from '../theme/layout';
 import {useTheme} from '../theme/useTheme';
 import {AppText} from './AppText';
 import {Card} from './Card';
@@ -17,13 +18,15 @@ const BANNER_COLORS = {
 export interface BannerProps extends PropsWithChildren {
   tone: keyof typeof BANNER_COLORS;
   icon: IconName;
-  /** Without a title the banner is compact. */
-  title?: string;
+  title: string;
   message?: string;
-  /** A control at the trailing edge. `children` go below the text. */
+  /** At the trailing edge. `children` go below the text. */
   trailing?: ReactNode;
   /** For a banner that reports an event, not a lasting state. */
   isAnnounced?: boolean;
+  /** Limits Dynamic Type where the screen cannot scroll. */
+  maxFontScale?: number;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function Banner({
@@ -33,6 +36,8 @@ export function Banner({
   message,
   trailing,
   isAnnounced = false,
+  maxFontScale = 1.8,
+  style,
   children,
 }: BannerProps): ReactNode {
   const {colors} = useTheme();
@@ -41,13 +46,18 @@ export function Banner({
     isAnnounced ? [title, message].filter(Boolean).join('. ') : null,
   );
   return (
-    <Card style={[styles.banner, !title && styles.compact, {backgroundColor}]}>
+    <Card style={[styles.banner, {backgroundColor}, style]}>
       <Row>
         <Icon name={icon} size={26} color={BANNER_COLORS[tone].icon} />
         <Fill accessible role="alert">
-          {title && <AppText variant="strong">{title}</AppText>}
+          <AppText variant="strong" maxFontSizeMultiplier={maxFontScale}>
+            {title}
+          </AppText>
           {message && (
-            <AppText variant="caption" color={title ? 'secondaryText' : 'text'}>
+            <AppText
+              variant="caption"
+              color="secondaryText"
+              maxFontSizeMultiplier={maxFontScale}>
               {message}
             </AppText>
           )}
@@ -60,6 +70,10 @@ export function Banner({
 }
 
 const styles = StyleSheet.create({
-  banner: {paddingVertical: 12, paddingHorizontal: 14, gap: 4},
-  compact: {paddingVertical: 6, paddingRight: 2},
+  banner: {
+    justifyContent: 'center',
+    paddingVertical: layout.gap,
+    paddingHorizontal: 14,
+    gap: 4,
+  },
 });

@@ -25,7 +25,7 @@ export const BUTTON_COLORS = {
   tinted: {fill: 'tint', text: 'primary'},
   text: {text: 'primary'},
   destructive: {text: 'loss'},
-  disabled: {fill: 'divider', text: 'secondaryText'},
+  disabled: {fill: 'disabledButton', text: 'secondaryText'},
 } satisfies Record<string, ButtonColors>;
 
 export interface ButtonProps {

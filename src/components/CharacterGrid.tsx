@@ -11,6 +11,7 @@ import {useCardSurface} from './Card';
 import {CHARACTER_PROFILES, CharacterAvatar} from './CharacterAvatar';
 import {Icon} from './Icon';
 import {Touchable} from './Touchable';
+import {useGridItemStyle} from './useGridItemStyle';
 
 interface CharacterGridProps {
   value: Character;
@@ -24,6 +25,7 @@ export function CharacterGrid({
 }: CharacterGridProps): ReactNode {
   const {colors} = useTheme();
   const surface = useCardSurface();
+  const gridItem = useGridItemStyle();
   const {haptics} = useServices();
   const {audioQueue} = useTasks();
   const volume = useSettings().maxVolume;
@@ -48,7 +50,7 @@ export function CharacterGrid({
               aria-checked={isSelected}
               aria-label={`${name}. ${tagline}`}
               onPress={() => selectCharacter(character)}
-              style={[surface, styles.option, {borderColor}]}>
+              style={[surface, gridItem, styles.option, {borderColor}]}>
               <View style={styles.icons}>
                 <CharacterAvatar character={character} />
                 <Icon
@@ -73,7 +75,7 @@ export function CharacterGrid({
 
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', gap: layout.gap},
-  option: {flexBasis: '40%', flexGrow: 1, padding: 12, borderWidth: 2.5},
+  option: {padding: 12, borderWidth: 2.5},
   icons: {
     flexDirection: 'row',
     justifyContent: 'space-between',

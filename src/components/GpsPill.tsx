@@ -9,6 +9,17 @@ const PILLS: Record<GpsSignal | 'off', PillProps> = {
   off: {text: 'No GPS', icon: 'crosshairs-off', color: 'loss'},
 };
 
-export function GpsPill({signal}: {signal: GpsSignal | 'off'}): ReactNode {
-  return <Pill {...PILLS[signal]} />;
+interface GpsPillProps {
+  signal: GpsSignal | 'off';
+  isRunning?: boolean;
+}
+
+export function GpsPill({signal, isRunning = false}: GpsPillProps): ReactNode {
+  const pill = PILLS[signal];
+  return (
+    <Pill
+      {...pill}
+      text={isRunning && signal === 'ready' ? 'GPS' : pill.text}
+    />
+  );
 }

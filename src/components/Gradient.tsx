@@ -1,15 +1,16 @@
 import {useId, type ReactNode} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
+import {interpolateValue} from '../domain/track';
 import type {ColorName} from '../theme/colors';
 import {useTheme} from '../theme/useTheme';
 
 const FADE_STEP_COUNT = 12;
 
-/** A horizontal band of the gradient's unit square. */
-interface Band {
+/** A vertical range of the gradient's unit square. */
+interface Range {
   top: number;
-  opacity: number;
+  bottom: number;
 }
 
 interface GradientColors {
@@ -18,27 +19,25 @@ interface GradientColors {
 }
 
 interface GradientBandsProps extends GradientColors {
-  /** The visible range of the unit square, which is stretched over the view. */
-  top: number;
-  bottom: number;
-  /** Each is drawn from its `top` down to `bottom`. */
-  bands: Band[];
+  /** Stretched over the view. */
+  visibleRange: Range;
+  bands: (Range & {opacity: number})[];
 }
 
 function GradientBands({
   from,
   to,
-  top,
-  bottom,
+  visibleRange,
   bands,
 }: GradientBandsProps): ReactNode {
   const {colors} = useTheme();
   const gradientId = useId();
+  const viewBox = `0 ${visibleRange.top} 1 ${visibleRange.bottom - visibleRange.top}`;
   return (
     <Svg
       width="100%"
       height="100%"
-      viewBox={`0 ${top} 1 ${bottom - top}`}
+      viewBox={viewBox}
       preserveAspectRatio="none">
       <Defs>
         <LinearGradient
@@ -52,14 +51,14 @@ function GradientBands({
           <Stop offset={1} stopColor={colors[to]} />
         </LinearGradient>
       </Defs>
-      {bands.map((band, index) => (
+      {bands.map(({top, bottom, opacity}, index) => (
         <Rect
           key={index}
-          y={band.top}
+          y={top}
           width={1}
-          height={bottom - band.top}
+          height={bottom - top}
           fill={`url(#${gradientId})`}
-          fillOpacity={band.opacity}
+          fillOpacity={opacity}
         />
       ))}
     </Svg>
@@ -71,49 +70,64 @@ export function Gradient({
   borderRadius = 0,
   ...colors
 }: GradientColors & {borderRadius?: number}): ReactNode {
+  const range = {top: 0, bottom: 1};
   return (
     <View
       aria-hidden
       style={[StyleSheet.absoluteFill, styles.clip, {borderRadius}]}>
       <GradientBands
         {...colors}
-        top={0}
-        bottom={1}
-        bands={[{top: 0, opacity: 1}]}
+        visibleRange={range}
+        bands={[{...range, opacity: 1}]}
       />
     </View>
   );
 }
 
-interface BackgroundCoverProps {
-  /** The distance from the top of the window. */
-  top: number;
-  fadeHeight: number;
+interface BackgroundFadeProps {
+  /** Distances from the top of the window. */
+  transparentY: number;
+  opaqueY: number;
+  /** The background stays opaque from `opaqueY` to here. */
+  endY?: number;
 }
 
 /**
- * Repeats the screen background from `top` down, fading in, so that scrolling
- * content disappears behind a footer or the tab bar without a visible edge.
+ * Repeats a strip of the screen background, so that scrolling content fades
+ * out at a header, a footer or the tab bar without a visible edge.
  */
-export function BackgroundCover({
-  top,
-  fadeHeight,
-}: BackgroundCoverProps): ReactNode {
+export function BackgroundFade({
+  transparentY,
+  opaqueY,
+  endY = opaqueY,
+}: BackgroundFadeProps): ReactNode {
   const {height} = useWindowDimensions();
+
+  function getRange(startY: number): Range {
+    return {
+      top: Math.min(startY, endY) / height,
+      bottom: Math.max(startY, endY) / height,
+    };
+  }
+
   // Stacking these opacities gives a linear ramp from 0 to 1.
   const bands = Array.from({length: FADE_STEP_COUNT}, (_, index) => ({
-    top: (top + (fadeHeight * index) / FADE_STEP_COUNT) / height,
+    ...getRange(
+      interpolateValue(transparentY, opaqueY, index / FADE_STEP_COUNT),
+    ),
     opacity: 1 / (FADE_STEP_COUNT - index),
   }));
+  const frame = {
+    top: Math.min(transparentY, endY),
+    height: Math.abs(endY - transparentY),
+  };
+
   return (
-    <View
-      aria-hidden
-      style={[styles.cover, styles.clip, {top, height: height - top}]}>
+    <View aria-hidden style={[styles.fade, styles.clip, frame]}>
       <GradientBands
         from="backgroundStart"
         to="backgroundEnd"
-        top={top / height}
-        bottom={1}
+        visibleRange={getRange(transparentY)}
         bands={bands}
       />
     </View>
@@ -122,5 +136,5 @@ export function BackgroundCover({
 
 const styles = StyleSheet.create({
   clip: {overflow: 'hidden', pointerEvents: 'none'},
-  cover: {position: 'absolute', left: 0, right: 0},
+  fade: {position: 'absolute', left: 0, right: 0},
 });

@@ -45,7 +45,11 @@ export function BackHeader({title, children}: TitleProps): ReactNode {
         onPress={navigation.goBack}
       />
       <Fill>
-        <AppText role="heading" variant="heading" numberOfLines={1}>
+        <AppText
+          role="heading"
+          variant="heading"
+          numberOfLines={1}
+          adjustsFontSizeToFit>
           {title}
         </AppText>
       </Fill>
@@ -88,7 +92,7 @@ export function GroupLabel({children}: PropsWithChildren): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: {minHeight: 52, marginBottom: 4, paddingHorizontal: layout.margin},
+  bar: {minHeight: 50, paddingTop: 4, paddingHorizontal: layout.margin},
   section: {justifyContent: 'space-between', flexWrap: 'wrap'},
   groupLabel: {marginTop: 6, marginBottom: -4},
 });

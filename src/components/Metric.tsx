@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {
   formatDistance,
   formatDuration,
-  formatPace,
+  formatAveragePace,
   UNKNOWN_TIME,
 } from '../domain/format';
 import type {Units} from '../domain/models';
@@ -86,7 +86,10 @@ interface MetricRowProps {
 }
 
 function getFittingSize(metrics: MetricValue[], width: number): number {
-  const digitCount = metrics.map(metric => metric.value).join('').length;
+  // The hyphens of an unknown pace are narrow, so it takes a usual pace's width.
+  const digitCount = metrics
+    .map(metric => (metric.value === UNKNOWN_TIME ? '0:00' : metric.value))
+    .join('').length;
   const unitLength = metrics.map(metric => metric.unit ?? '').join('').length;
   const digitsWidth =
     width - unitLength * UNIT_CHARACTER_WIDTH - metrics.length * METRIC_GAP;
@@ -120,7 +123,7 @@ export function getRunMetrics(
     {label: 'Time', value: formatDuration(seconds)},
     {
       label: paceLabel,
-      value: formatPace(meters, seconds, units),
+      value: formatAveragePace(meters, seconds, units),
       unit: `/${units}`,
     },
   ];
@@ -128,7 +131,7 @@ export function getRunMetrics(
 
 const styles = StyleSheet.create({
   // Without spacing, the font joins two hyphens into one bar.
-  unknown: {letterSpacing: 0.6},
+  unknown: {letterSpacing: 1.5, fontVariant: ['proportional-nums']},
   unit: {letterSpacing: 0},
   row: {flexDirection: 'row', gap: METRIC_GAP},
   metric: {flexGrow: 1, flexShrink: 1, alignItems: 'center'},

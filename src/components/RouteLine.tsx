@@ -4,6 +4,19 @@ import type {MapMarker, MapViewProps} from '../services/types';
 import {useTheme} from '../theme/useTheme';
 import {layOutRoute, type Point, type Viewport} from './projectRoute';
 
+const MIN_MARKER_SEPARATION = 11;
+
+/** Moves `point` away from `other` until both markers can be seen. */
+function separatePoint(point: Point, other: Point): Point {
+  const distance = Math.hypot(point.x - other.x, point.y - other.y);
+  const scale =
+    distance > 0 ? Math.max(1, MIN_MARKER_SEPARATION / distance) : 1;
+  return {
+    x: other.x + (point.x - other.x) * scale,
+    y: other.y + (point.y - other.y) * scale,
+  };
+}
+
 interface MarkerProps {
   kind: MapMarker['kind'];
   point: Point;
@@ -53,6 +66,15 @@ export function RouteLine({
     () => layOutRoute(route, {width, height, padding}),
     [route, width, height, padding],
   );
+  const runner = markers.find(marker => marker.kind === 'runner');
+
+  function getMarkerPoint({kind, position}: MapMarker): Point {
+    const point = projectPosition(position);
+    return kind === 'shadow' && runner
+      ? separatePoint(point, projectPosition(runner.position))
+      : point;
+  }
+
   return (
     <Svg width={width} height={height}>
       <Path
@@ -63,8 +85,12 @@ export function RouteLine({
         strokeLinecap="round"
         strokeLinejoin="round"
       />
-      {markers.map(({kind, position}) => (
-        <Marker key={kind} kind={kind} point={projectPosition(position)} />
+      {markers.map(marker => (
+        <Marker
+          key={marker.kind}
+          kind={marker.kind}
+          point={getMarkerPoint(marker)}
+        />
       ))}
     </Svg>
   );

@@ -59,20 +59,17 @@ export function RunRow({
       <RouteThumbnail thumbnail={run.thumbnail} />
       <Fill>
         <Row gap={8}>
-          <View>
+          <Fill>
+            {heading && (
+              <AppText variant="captionStrong" numberOfLines={1}>
+                {heading}
+              </AppText>
+            )}
             <NumberText
               value={formatDistance(run.distanceMeters, units)}
               unit={units}
               size={24}
             />
-          </View>
-          <Fill>
-            <AppText
-              variant="captionStrong"
-              numberOfLines={1}
-              style={styles.heading}>
-              {heading}
-            </AppText>
           </Fill>
           {hasOutcome && (
             <View style={[styles.badge, {backgroundColor: colors.tint}]}>
@@ -91,7 +88,6 @@ export function RunRow({
 }
 
 const styles = StyleSheet.create({
-  row: {padding: 12, paddingRight: 14},
-  heading: {marginTop: 6},
+  row: {minHeight: 78, paddingVertical: 9, paddingLeft: 12, paddingRight: 14},
   badge: {borderRadius: 12, paddingHorizontal: 10, paddingVertical: 4},
 });

@@ -9,8 +9,10 @@ import {
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {layout} from '../theme/layout';
-import {BackgroundCover, Gradient} from './Gradient';
+import {BackgroundFade, Gradient} from './Gradient';
+import {useMeasuredSize} from './useMeasuredSize';
 
+const HEADER_FADE_HEIGHT = 10;
 const FOOTER_FADE_HEIGHT = 20;
 
 export function useIsCompactWindow(): boolean {
@@ -36,12 +38,13 @@ export function useContentStyle(
     flexGrow: 1,
     gap: layout.gap,
     paddingHorizontal: layout.margin,
-    paddingTop: 4,
+    paddingTop: HEADER_FADE_HEIGHT,
     paddingBottom: coveredHeights[below] + layout.margin,
   };
 }
 
 interface ScreenProps extends PropsWithChildren {
+  /** Scrolling content fades out below it. */
   header?: ReactNode;
   /** Stays above the home indicator. */
   footer?: ReactNode;
@@ -55,10 +58,7 @@ function Footer({children}: PropsWithChildren): ReactNode {
   return (
     <>
       {top !== null && (
-        <BackgroundCover
-          top={top - FOOTER_FADE_HEIGHT}
-          fadeHeight={FOOTER_FADE_HEIGHT}
-        />
+        <BackgroundFade transparentY={top - FOOTER_FADE_HEIGHT} opaqueY={top} />
       )}
       <View
         onLayout={event => setTop(event.nativeEvent.layout.y)}
@@ -76,14 +76,22 @@ export function Screen({
   children,
 }: ScreenProps): ReactNode {
   const paddingTop = useSafeAreaInsets().top;
+  const {height: headerHeight, onLayout} = useMeasuredSize();
+  const headerBottom = paddingTop + headerHeight;
   return (
     <KeyboardAvoidingView
       behavior="padding"
       enabled={avoidsKeyboard}
       style={[styles.fill, {paddingTop}]}>
       <Gradient from="backgroundStart" to="backgroundEnd" />
-      {header}
+      <View onLayout={onLayout}>{header}</View>
       {children}
+      {headerHeight > 0 && (
+        <BackgroundFade
+          transparentY={headerBottom + HEADER_FADE_HEIGHT}
+          opaqueY={headerBottom}
+        />
+      )}
       {footer && <Footer>{footer}</Footer>}
     </KeyboardAvoidingView>
   );

@@ -9,7 +9,7 @@ export function StreetMapRow(): ReactNode {
     <SwitchRow
       icon="map"
       title="Street map"
-      detail={streetMapOn ? 'Tiles come from Google' : 'Route line only'}
+      detail={streetMapOn ? 'Maps by Google' : 'Route line only'}
       value={streetMapOn}
       onChange={isOn => updateSettings({streetMapOn: isOn})}
     />

@@ -26,7 +26,7 @@ const toastConfig: ToastConfig = {
 
 /** Native sheets cover toasts, so a sheet shows its errors inline. */
 export function ToastHost(): ReactNode {
-  return <Toast config={toastConfig} topOffset={useSafeAreaInsets().top + 4} />;
+  return <Toast config={toastConfig} topOffset={useSafeAreaInsets().top} />;
 }
 
 export function showSuccessToast(title: string): void {
@@ -34,8 +34,8 @@ export function showSuccessToast(title: string): void {
   Toast.show({type: 'success', text1: title, visibilityTime: 2000});
 }
 
-export function showErrorToast(title: string, message: string): void {
-  AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
+export function showErrorToast(title: string, message?: string): void {
+  AccessibilityInfo.announceForAccessibility(`${title}. ${message ?? ''}`);
   Toast.show({type: 'error', text1: title, text2: message});
 }
 

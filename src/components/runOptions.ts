@@ -14,11 +14,13 @@ export const TIME_SHORTCUTS: Option<number>[] = [20, 30, 60].map(minutes => ({
   label: String(minutes),
 }));
 
+const FIVE_AND_TEN_KM = [
+  {value: 5000, label: '5K'},
+  {value: 10_000, label: '10K'},
+];
+
 /** Values are metres. */
 export const DISTANCE_SHORTCUTS: Record<Units, Option<number>[]> = {
-  km: [1, 5, 10].map(km => ({value: km * METERS_PER_UNIT.km, label: `${km}K`})),
-  mi: [1, 3, 5].map(mi => ({
-    value: mi * METERS_PER_UNIT.mi,
-    label: `${mi} mi`,
-  })),
+  km: [{value: METERS_PER_UNIT.km, label: '1K'}, ...FIVE_AND_TEN_KM],
+  mi: [{value: METERS_PER_UNIT.mi, label: '1 mi'}, ...FIVE_AND_TEN_KM],
 };

@@ -4,6 +4,7 @@ import type {Units} from './models';
 
 export const UNKNOWN_TIME = '--:--';
 const MINUS_SIGN = '−';
+const MIN_AVERAGE_PACE_METERS = 20;
 const MAX_PACE_SECONDS = 60 * 60;
 // Keeps a value such as 0.29 * 100 = 28.999999999999996 from truncating to 28.
 const TRUNCATION_EPSILON = 1e-6;
@@ -61,13 +62,24 @@ export function formatPace(
     : UNKNOWN_TIME;
 }
 
+/** As `formatPace`, but unknown over the first metres, where it is only noise. */
+export function formatAveragePace(
+  meters: number,
+  seconds: number,
+  units: Units,
+): string {
+  return meters < MIN_AVERAGE_PACE_METERS
+    ? UNKNOWN_TIME
+    : formatPace(meters, seconds, units);
+}
+
 /** "5:31 /km" */
 export function formatPaceWithUnit(
   meters: number,
   seconds: number,
   units: Units,
 ): string {
-  return `${formatPace(meters, seconds, units)} /${units}`;
+  return `${formatAveragePace(meters, seconds, units)} /${units}`;
 }
 
 /** A whole number with its sign: "+24", "−3", or "0". */
@@ -90,11 +102,14 @@ export function formatCount(count: number, singularNoun: string): string {
   return `${count} ${singularNoun}${count === 1 ? '' : 's'}`;
 }
 
-/** A chosen distance: "5.0", or "3.10" when it is not a whole tenth. */
+/**
+ * A chosen distance, to the tenth that its wheels show: 5 km is "3.1" in miles.
+ * Below 1 km or mile, a distance between two tenths keeps a second decimal.
+ */
 export function formatTargetDistance(meters: number, units: Units): string {
   const tenths = convertMetersToTenths(meters, units);
   const isWholeTenth = Math.abs(tenths - Math.round(tenths)) < 0.001;
-  return formatDistance(meters, units, isWholeTenth ? 1 : 2);
+  return (tenths / 10).toFixed(isWholeTenth || tenths >= 10 ? 1 : 2);
 }
 
 /** "5.02 km · 27:41 · 5:31 /km" */

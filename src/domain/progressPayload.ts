@@ -2,7 +2,7 @@ import {
   formatDistance,
   formatDistanceWithUnit,
   formatDuration,
-  formatPace,
+  formatAveragePace,
   formatSigned,
 } from './format';
 import {METERS_PER_UNIT} from './units';
@@ -63,7 +63,7 @@ export function getRemainingText(
   }
   // Without a target, the run continues beyond the Shadow's distance.
   if (remaining.meters <= 0) {
-    return 'Distance done';
+    return 'Past the finish';
   }
   const stepMeters = METERS_PER_UNIT[units] / 100;
   const meters = roundUp(remaining.meters / stepMeters) * stepMeters;
@@ -115,7 +115,7 @@ export function createProgressPayload(input: {
       : null,
     distanceText: formatDistance(distanceMeters, units),
     distanceUnit: units,
-    paceText: formatPace(distanceMeters, movingSeconds, units),
+    paceText: formatAveragePace(distanceMeters, movingSeconds, units),
     paceUnit: `/${units}`,
     gapText: race && formatSigned(race.gapMeters),
     gapLabel: race && (race.gapMeters < 0 ? 'Behind' : 'Ahead'),

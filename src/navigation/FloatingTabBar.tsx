@@ -2,7 +2,7 @@ import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import type {ReactNode} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {AppText} from '../components/AppText';
-import {BackgroundCover} from '../components/Gradient';
+import {BackgroundFade} from '../components/Gradient';
 import {Icon, type IconName} from '../components/Icon';
 import {useBottomMargin} from '../components/Screen';
 import {Touchable} from '../components/Touchable';
@@ -23,12 +23,14 @@ export function FloatingTabBar({
   const {colors} = useTheme();
   const bottom = useBottomMargin();
   const windowHeight = useWindowDimensions().height;
+  const barBottomY = windowHeight - bottom;
 
   return (
     <>
-      <BackgroundCover
-        top={windowHeight - bottom - layout.tabBarHeight}
-        fadeHeight={layout.tabBarHeight - 8}
+      <BackgroundFade
+        transparentY={barBottomY - layout.tabBarHeight}
+        opaqueY={barBottomY - 8}
+        endY={windowHeight}
       />
       <View
         accessibilityRole="tabbar"

@@ -126,7 +126,7 @@ describe('getRemainingText', () => {
     [1790, '1.79 km to go'],
     [1780.1, '1.79 km to go'],
     [0.5, '0.01 km to go'],
-    [0, 'Distance done'],
+    [0, 'Past the finish'],
   ])('formats %d m as "%s"', (meters, expected) => {
     expect(
       getRemainingText(buildProgress({kind: 'distance', meters}), 'km'),

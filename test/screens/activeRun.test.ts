@@ -120,7 +120,7 @@ describe('notices', () => {
     await app.advanceTime(2);
 
     expect(screen.getByText('Weak GPS')).toBeOnTheScreen();
-    expect(getNotice('Keep running')).toHaveTextContent(/can’t lose/);
+    expect(getNotice('Weak GPS – keep going')).toHaveTextContent(/can’t lose/);
   });
 
   test('a failed checkpoint is reported, and the run continues', async () => {
@@ -130,7 +130,7 @@ describe('notices', () => {
     await app.moveRunnerWhileLocked(100);
 
     expect(getNotice('Couldn’t save your progress')).toBeOnTheScreen();
-    expect(getNotice('Still recording, but not saved')).toBeOnTheScreen();
+    expect(getNotice('Couldn’t save, still recording')).toBeOnTheScreen();
     expect(screen.getByLabelText('Distance 0.30 km')).toBeOnTheScreen();
   });
 
@@ -144,7 +144,7 @@ describe('notices', () => {
 
       app.permissions.setLocationAccess(access);
       await performAction(() => app.location.emitError('permissionDenied'));
-      await pressControls('Settings');
+      await pressControls(`${title}. Open Settings`);
 
       expect(getNotice(title)).toBeOnTheScreen();
       expect(app.permissions.requests).toEqual(['systemSettings']);

@@ -37,7 +37,7 @@ test.each([
 test('the remaining head start is rounded up', () => {
   expect(getGapCaption({...RACE, headStartRemainingSeconds: 2.1})).toEqual({
     title: 'head start',
-    detail: 'it starts in 3 s',
+    detail: 'Shadow starts in 3 s',
   });
 });
 

@@ -129,7 +129,7 @@ describe('onboarding', () => {
     await renderFreshInstall('always');
     await pressControls('Get started', 'Continue', 'Continue');
 
-    expect(screen.getByText('Tiles come from Google')).toBeOnTheScreen();
+    expect(screen.getByText('Maps by Google')).toBeOnTheScreen();
     await setSwitch('Street map', false);
     await pressControls('Continue', 'Settings');
 

@@ -13,6 +13,7 @@ function getText(overrides: Partial<RunSummary>, units: Units = 'km') {
   const run = buildRunSummary({
     outcome: 'win',
     finalGapMeters: 42,
+    shadowDelaySeconds: 0,
     comparison: COMPARISON,
     ...overrides,
   });
@@ -53,6 +54,15 @@ test.each([
   expect(getText({comparison: {...COMPARISON, gainedSeconds}}).details).toEqual(
     [detail],
   );
+});
+
+test('a slower time says that the head start is left out', () => {
+  const comparison = {...COMPARISON, gainedSeconds: -3};
+
+  expect(getText({comparison, shadowDelaySeconds: 5}).details).toEqual([
+    '3 s slower over 1.00 km',
+    'Times leave out your 5 s head start',
+  ]);
 });
 
 describe('a win before the Shadow’s distance', () => {

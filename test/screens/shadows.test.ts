@@ -74,7 +74,9 @@ describe('Shadow detail', () => {
 
     expect(screen.getByLabelText('Won–lost 2–0')).toBeOnTheScreen();
     expect(screen.getByLabelText('Your best 7:30')).toBeOnTheScreen();
-    expect(screen.getByText('20 s/km faster over 2 races')).toBeOnTheScreen();
+    expect(
+      screen.getByText(/^20 s\/km faster since \d+ Jan$/),
+    ).toBeOnTheScreen();
     expect(getRunLabels()).toHaveLength(2);
   });
 

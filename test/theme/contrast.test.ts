@@ -25,7 +25,7 @@ const TEXT_USAGES: Usage[] = [
     surfaces: ['card'],
   },
   {foregrounds: ['text', 'secondaryText', 'win', 'loss'], surfaces: ['tint']},
-  {foregrounds: ['text', 'secondaryText'], surfaces: BANNER_FILLS},
+  {foregrounds: ['text', 'secondaryText', 'primary'], surfaces: BANNER_FILLS},
   {foregrounds: ['text'], surfaces: ['track', 'tabBar']},
   {foregrounds: ['onFill'], surfaces: ['winFill', 'dangerFill', 'activeDay']},
   {foregrounds: ['onHeroSecondary', 'band20', 'band10'], surfaces: ['hero']},

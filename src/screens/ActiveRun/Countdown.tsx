@@ -19,7 +19,7 @@ import {COUNTDOWN_SECONDS} from '../../domain/runStatus';
 import {layout} from '../../theme/layout';
 import {RUN_TOUCH_TARGET} from './RunControls';
 
-const RING_SIZE = 250;
+const RING_SIZE = 230;
 
 interface CountdownProps {
   remainingSeconds: number;
@@ -74,10 +74,17 @@ export function Countdown({
           </Animated.View>
         </View>
         {shadow && <CharacterAvatar character={shadow.character} />}
-        <AppText variant="heading" align="center">
+        <AppText
+          variant="heading"
+          align="center"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.2}>
           {shadow ? `Stay ahead of ${shadow.name}` : 'Free run'}
         </AppText>
-        <AppText color="secondaryText" align="center">
+        <AppText
+          color="secondaryText"
+          align="center"
+          maxFontSizeMultiplier={1.3}>
           You can lock your phone now.
         </AppText>
       </View>

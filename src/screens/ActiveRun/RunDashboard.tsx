@@ -27,9 +27,8 @@ import {isTimeAdvancing, type RunStatus} from '../../domain/runStatus';
 import type {ActiveRun, GpsSignal} from '../../tasks/types';
 import {layout} from '../../theme/layout';
 import {FocusCard} from './FocusCard';
-import {LiveMap} from './LiveMap';
+import {MapArea} from './MapArea';
 import {RunControls} from './RunControls';
-import {RunNotice} from './RunNotice';
 
 function getGpsSignal({phase, isGpsWeak}: RunStatus): GpsSignal {
   if (isGpsWeak) {
@@ -69,28 +68,27 @@ export function RunDashboard({run}: {run: ActiveRun}): ReactNode {
 
   useEffect(() => {
     if (hasWriteFailed) {
-      showErrorToast('Couldn’t save your progress', 'Your run goes on.');
+      showErrorToast('Couldn’t save your progress');
     }
   }, [hasWriteFailed]);
 
   return (
-    <Screen
-      header={
-        <HeaderBar>
-          {shadow ? (
-            <Pill
-              text={shadow.name}
-              leading={
-                <CharacterAvatar character={shadow.character} size={22} />
-              }
-            />
-          ) : (
-            <Pill text="Free run" icon="run" />
-          )}
-          <Fill />
-          <GpsPill signal={blockedAccess ? 'off' : getGpsSignal(status)} />
-        </HeaderBar>
-      }>
+    <Screen>
+      <HeaderBar>
+        {shadow ? (
+          <Pill
+            text={shadow.name}
+            leading={<CharacterAvatar character={shadow.character} size={22} />}
+          />
+        ) : (
+          <Pill text="Free run" icon="run" />
+        )}
+        <Fill />
+        <GpsPill
+          isRunning
+          signal={blockedAccess ? 'off' : getGpsSignal(status)}
+        />
+      </HeaderBar>
       <View
         style={[
           styles.content,
@@ -121,14 +119,7 @@ export function RunDashboard({run}: {run: ActiveRun}): ReactNode {
             size={isCompact ? 30 : 36}
           />
         </Card>
-        <View style={styles.flexible}>
-          <RunNotice run={run} />
-          <LiveMap
-            route={run.route}
-            runnerPosition={run.runnerPosition}
-            shadowPosition={run.shadowPosition}
-          />
-        </View>
+        <MapArea run={run} />
         <RunControls status={status} />
       </View>
     </Screen>
@@ -138,8 +129,7 @@ export function RunDashboard({run}: {run: ActiveRun}): ReactNode {
 const styles = StyleSheet.create({
   content: {flex: 1, gap: layout.gap, paddingHorizontal: layout.margin},
   compactContent: {gap: 8},
-  time: {alignItems: 'center', marginTop: -10},
+  time: {alignItems: 'center', marginTop: -4},
   timeLabel: {marginTop: -6},
   metrics: {paddingVertical: 10, paddingHorizontal: 12},
-  flexible: {flex: 1, gap: layout.gap, marginBottom: 4},
 });

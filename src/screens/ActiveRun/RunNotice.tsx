@@ -1,12 +1,40 @@
 import type {ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
 import {Banner, type BannerProps} from '../../components/Banner';
-import {Button} from '../../components/Button';
-import {usePermissions} from '../../contexts/usePermissions';
+import {Icon} from '../../components/Icon';
+import {Touchable} from '../../components/Touchable';
+import {
+  usePermissions,
+  type BlockedAccess,
+} from '../../contexts/usePermissions';
 import type {ActiveRun} from '../../tasks/types';
+import {RUN_TOUCH_TARGET} from './RunControls';
 
-/** The most important notice for the state of `run`, or null. */
-function getNotice({status, hasWriteFailed}: ActiveRun): BannerProps | null {
+interface Notice extends Pick<
+  BannerProps,
+  'tone' | 'icon' | 'title' | 'message'
+> {
+  opensSettings?: boolean;
+}
+
+/** The most important notice for the state of the run, or null. */
+export function getNotice(
+  {status, hasWriteFailed}: ActiveRun,
+  blockedAccess: BlockedAccess | null,
+): Notice | null {
   const isRace = status.race !== null;
+  if (blockedAccess) {
+    return {
+      tone: 'warning',
+      icon: 'map-marker-off',
+      title:
+        blockedAccess === 'imprecise'
+          ? 'Precise Location is off'
+          : 'Location is off',
+      message: 'Open Settings to keep recording.',
+      opensSettings: true,
+    };
+  }
   if (status.phase === 'waitingForGps') {
     return {
       tone: 'info',
@@ -29,7 +57,7 @@ function getNotice({status, hasWriteFailed}: ActiveRun): BannerProps | null {
     return {
       tone: 'warning',
       icon: 'crosshairs-question',
-      title: 'Keep running',
+      title: 'Weak GPS – keep going',
       message: isRace
         ? 'You can’t lose while the signal is gone.'
         : 'Distance catches up when GPS returns.',
@@ -41,7 +69,7 @@ function getNotice({status, hasWriteFailed}: ActiveRun): BannerProps | null {
       icon: 'motion-pause',
       title: 'Auto-paused',
       message: isRace
-        ? 'Your Shadow waits until you move.'
+        ? 'This stop doesn’t count. Your Shadow waits.'
         : 'The run resumes when you move.',
     };
   }
@@ -57,33 +85,43 @@ function getNotice({status, hasWriteFailed}: ActiveRun): BannerProps | null {
     return {
       tone: 'warning',
       icon: 'content-save-alert',
-      title: 'Still recording, but not saved',
+      title: 'Couldn’t save, still recording',
       message: 'Keep Yesterpace open. It will try again.',
     };
   }
   return null;
 }
 
-export function RunNotice({run}: {run: ActiveRun}): ReactNode {
-  const {blockedAccess, openSettings} = usePermissions();
-  if (blockedAccess) {
-    return (
-      <Banner
-        isAnnounced
-        tone="warning"
-        icon="map-marker-off"
-        title={
-          blockedAccess === 'imprecise'
-            ? 'Precise Location is off'
-            : 'Location is off'
-        }
-        message="No distance is recorded."
-        trailing={
-          <Button variant="text" label="Settings" onPress={openSettings} />
-        }
-      />
-    );
-  }
-  const notice = getNotice(run);
-  return notice && <Banner isAnnounced {...notice} />;
+interface RunNoticeProps {
+  notice: Notice;
+  fillsArea: boolean;
 }
+
+export function RunNotice({notice, fillsArea}: RunNoticeProps): ReactNode {
+  const {openSettings} = usePermissions();
+  const {opensSettings, ...content} = notice;
+  const banner = (
+    <Banner
+      {...content}
+      isAnnounced
+      maxFontScale={1.15}
+      trailing={opensSettings && <Icon name="chevron-right" />}
+      style={[styles.banner, fillsArea && styles.filling]}
+    />
+  );
+  return opensSettings ? (
+    <Touchable
+      aria-label={`${content.title}. Open Settings`}
+      onPress={openSettings}
+      style={fillsArea && styles.filling}>
+      {banner}
+    </Touchable>
+  ) : (
+    banner
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {minHeight: RUN_TOUCH_TARGET, paddingVertical: 4},
+  filling: {flexGrow: 1},
+});

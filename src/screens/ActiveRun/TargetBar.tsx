@@ -83,6 +83,6 @@ export function TargetBar({progress}: {progress: TargetProgress}): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: {height: 2 * RADIUS},
+  bar: {height: 2 * RADIUS, marginLeft: BAR.strokeWidth / 2 - RADIUS},
   remaining: {fontVariant: ['tabular-nums']},
 });

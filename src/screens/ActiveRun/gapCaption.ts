@@ -15,7 +15,7 @@ export function getGapCaption(race: RaceStatus, isPaused = false): GapCaption {
   if (race.headStartRemainingSeconds > 0) {
     return {
       title: 'head start',
-      detail: `it starts in ${Math.ceil(race.headStartRemainingSeconds)} s`,
+      detail: `Shadow starts in ${Math.ceil(race.headStartRemainingSeconds)} s`,
     };
   }
   return {

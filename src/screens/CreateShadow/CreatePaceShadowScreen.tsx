@@ -28,7 +28,7 @@ import {
 import {METERS_PER_UNIT} from '../../domain/units';
 import {ShadowForm} from './ShadowForm';
 
-const DEFAULT_METERS = {km: 5000, mi: 3 * METERS_PER_UNIT.mi};
+const DEFAULT_METERS = 5000;
 const DEFAULT_SECONDS = 30 * 60;
 const WHEEL_OPTIONS = [
   {value: 'distance', label: 'Distance'},
@@ -49,7 +49,7 @@ function describeProblem(problem: PaceShadowProblem, units: Units): string {
 
 export function CreatePaceShadowScreen(): ReactNode {
   const units = useUnits();
-  const [meters, setMeters] = useState(DEFAULT_METERS[units]);
+  const [meters, setMeters] = useState(DEFAULT_METERS);
   const [seconds, setSeconds] = useState(DEFAULT_SECONDS);
   const [visibleWheels, setVisibleWheels] = useState('time');
   const problem = getPaceShadowProblem(meters, seconds);
@@ -62,7 +62,7 @@ export function CreatePaceShadowScreen(): ReactNode {
       createShadow={
         problem ? null : identity => createPaceShadow(identity, meters, seconds)
       }>
-      <GroupLabel>It will run like this</GroupLabel>
+      <GroupLabel>Time to beat</GroupLabel>
       <Card style={styles.card}>
         <MetricRow size={30} metrics={getRunMetrics(meters, seconds, units)} />
         {problem && (

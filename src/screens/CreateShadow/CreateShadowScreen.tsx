@@ -28,7 +28,7 @@ export function CreateShadowScreen({
         createShadow={
           record && (identity => createShadowFromRun(identity, record))
         }>
-        <GroupLabel>It will run like this</GroupLabel>
+        <GroupLabel>Based on</GroupLabel>
         <View accessible style={surface}>
           <RunRow
             run={run}

@@ -64,20 +64,25 @@ export function HistoryScreen(): ReactNode {
     );
   }
   return (
-    <Screen header={header}>
-      <View style={styles.views}>
-        <SegmentedControl
-          label="History view"
-          options={VIEW_OPTIONS}
-          value={view}
-          onChange={setView}
-        />
-      </View>
+    <Screen
+      header={
+        <>
+          {header}
+          <View style={styles.views}>
+            <SegmentedControl
+              label="History view"
+              options={VIEW_OPTIONS}
+              value={view}
+              onChange={setView}
+            />
+          </View>
+        </>
+      }>
       {view === 'runs' ? <RunList /> : <ProgressView />}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  views: {paddingHorizontal: layout.margin, paddingBottom: 8},
+  views: {paddingHorizontal: layout.margin, paddingTop: 8, paddingBottom: 2},
 });

@@ -21,36 +21,47 @@ import {getMonthGrid, groupRunsByMonth} from '../../domain/analysis/calendar';
 import {formatCount, formatDistanceWithUnit} from '../../domain/format';
 import {WEEKDAY_NAMES} from '../../domain/formatDate';
 import {useRootNavigation} from '../../navigation/useRootNavigation';
+import type {ColorName} from '../../theme/colors';
 import {layout} from '../../theme/layout';
 import {useTheme} from '../../theme/useTheme';
 
 type CalendarDay = NonNullable<ReturnType<typeof getMonthGrid>[number][number]>;
 
-function DayCell({
-  day,
-  isToday,
-}: {
-  day: CalendarDay;
-  isToday: boolean;
-}): ReactNode {
+const LONG_DAY_METERS = 10_000;
+
+function getDayColors(
+  day: CalendarDay,
+  today: Date,
+): {fill: ColorName; text: ColorName} {
+  if (day.distanceMeters >= LONG_DAY_METERS) {
+    return {fill: 'primary', text: 'onPrimary'};
+  }
+  if (day.runIds.length > 0) {
+    return {fill: 'activeDay', text: 'onFill'};
+  }
+  return {
+    fill: isAfter(day.date, today) ? 'card' : 'tint',
+    text: 'secondaryText',
+  };
+}
+
+function DayCell({day, today}: {day: CalendarDay; today: Date}): ReactNode {
   const navigation = useRootNavigation();
   const {colors} = useTheme();
   const units = useUnits();
   const hasRun = day.runIds.length > 0;
-  const backgroundColor = hasRun ? colors.activeDay : colors.tint;
-  const borderColor = isToday ? colors.text : backgroundColor;
+  const {fill, text} = getDayColors(day, today);
+  const backgroundColor = colors[fill];
+  const borderColor = isSameDay(day.date, today)
+    ? colors.band20
+    : backgroundColor;
 
   const tile = (
     <View style={[styles.tile, {backgroundColor, borderColor}]}>
-      <AppText
-        variant="captionStrong"
-        color={hasRun ? 'onFill' : 'secondaryText'}
-        maxFontSizeMultiplier={1.2}>
+      <AppText variant="captionStrong" color={text} maxFontSizeMultiplier={1.2}>
         {format(day.date, 'd')}
       </AppText>
-      {hasRun && (
-        <View style={[styles.dot, {backgroundColor: colors.onFill}]} />
-      )}
+      {hasRun && <View style={[styles.dot, {backgroundColor: colors[text]}]} />}
     </View>
   );
 
@@ -117,11 +128,7 @@ export function MonthCalendar(): ReactNode {
         <Row key={weekIndex} gap={0}>
           {week.map((day, dayIndex) =>
             day ? (
-              <DayCell
-                key={dayIndex}
-                day={day}
-                isToday={isSameDay(day.date, today)}
-              />
+              <DayCell key={dayIndex} day={day} today={today} />
             ) : (
               <View key={dayIndex} style={styles.cell} />
             ),

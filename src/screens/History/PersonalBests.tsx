@@ -6,6 +6,7 @@ import {Icon} from '../../components/Icon';
 import {NumberText} from '../../components/Metric';
 import {Fill} from '../../components/Row';
 import {Touchable} from '../../components/Touchable';
+import {useGridItemStyle} from '../../components/useGridItemStyle';
 import {useRuns} from '../../contexts/useRuns';
 import {useToday} from '../../contexts/useToday';
 import {
@@ -21,6 +22,7 @@ import {layout} from '../../theme/layout';
 function BestCard({distance, best}: PersonalBest): ReactNode {
   const navigation = useRootNavigation();
   const surface = useCardSurface();
+  const gridItem = useGridItemStyle();
   const today = useToday();
   const timeText = best ? formatRoundedDuration(best.seconds) : UNKNOWN_TIME;
   const dayText = best ? formatDay(getRunDate(best.run), today) : 'Not run yet';
@@ -56,14 +58,14 @@ function BestCard({distance, best}: PersonalBest): ReactNode {
     <Touchable
       aria-label={`${distance.label}: ${timeText}, ${dayText}`}
       onPress={() => navigation.navigate('Result', {runId: best.run.id})}
-      style={[surface, styles.card]}>
+      style={[surface, gridItem, styles.card]}>
       {content}
     </Touchable>
   ) : (
     <View
       accessible
       aria-label={`${distance.label}: ${dayText}`}
-      style={[surface, styles.card]}>
+      style={[surface, gridItem, styles.card]}>
       {content}
     </View>
   );
@@ -84,8 +86,6 @@ export function PersonalBests(): ReactNode {
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', gap: layout.gap},
   card: {
-    flexBasis: '40%',
-    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

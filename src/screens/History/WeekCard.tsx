@@ -84,7 +84,7 @@ export function WeekCard(): ReactNode {
           />
           <AppText variant="caption" color="secondaryText">
             {week.runCount === 0
-              ? 'No runs yet'
+              ? 'No runs this week'
               : `${formatCount(week.runCount, 'run')} · ${formatDuration(week.movingSeconds)}`}
           </AppText>
         </Fill>

@@ -1,15 +1,13 @@
 import type {ReactNode} from 'react';
-import {Banner} from '../../components/Banner';
 import {GpsPill} from '../../components/GpsPill';
 import {TitleHeader} from '../../components/Headers';
-import {IconButton} from '../../components/IconButton';
 import {LocationBlockedCard} from '../../components/LocationBlockedCard';
 import {ScrollScreen} from '../../components/Screen';
 import {UnsavedRunBanner} from '../../components/StorageNotices';
 import {showErrorToast} from '../../components/Toasts';
 import {useTasks} from '../../contexts/TasksContext';
 import {usePermissions} from '../../contexts/usePermissions';
-import {useSettings, useUpdateSettings} from '../../contexts/useSettings';
+import {useSettings} from '../../contexts/useSettings';
 import {useLocationState, useRecorderState} from '../../contexts/useTaskState';
 import {createRunPlan} from '../../domain/settings';
 import {EndModeCard} from './EndModeCard';
@@ -17,30 +15,12 @@ import {OpponentCard} from './OpponentCard';
 import {RecoveryCard} from './RecoveryCard';
 import {StartButton} from './StartButton';
 import {WeekCards} from './WeekCards';
+import {WhileUsingBanner} from './WhileUsingBanner';
 
 function SignalPill(): ReactNode {
   const {blockedAccess} = usePermissions();
   const gpsSignal = useLocationState(state => state.gpsSignal);
   return <GpsPill signal={blockedAccess ? 'off' : gpsSignal} />;
-}
-
-function WhileUsingBanner(): ReactNode {
-  const updateSettings = useUpdateSettings();
-  return (
-    <Banner
-      tone="warning"
-      icon="cellphone-lock"
-      message="Location is set to While Using. Recording may stop when the screen locks."
-      trailing={
-        <IconButton
-          icon="close"
-          label="Dismiss"
-          color="secondaryText"
-          onPress={() => updateSettings({hasDismissedBackgroundWarning: true})}
-        />
-      }
-    />
-  );
 }
 
 function RunSetup(): ReactNode {

@@ -25,7 +25,7 @@ export function LocationStep({position, onContinue}: StepProps): ReactNode {
         position={position}
         illustration="location"
         title="Measure every metre"
-        message="Yesterpace uses your precise location to record distance and pace, and to know how far behind your Shadow is."
+        message="Yesterpace uses your precise location to record distance and pace, and to know how close your Shadow is."
         footer={<AsyncButton label="Continue" onPress={requestLocation} />}
       />
     );
@@ -109,7 +109,7 @@ export function MapStep({position, onContinue}: StepProps): ReactNode {
       position={position}
       illustration="map"
       title="Streets or just the line?"
-      message="Street map tiles come from Google, which then sees the area you view and some device data. Turn them off and Yesterpace never goes online."
+      message="Street map tiles come from Google, which sees the area you view and some device data. With them off, the app stays offline."
       footer={<Button label="Continue" onPress={onContinue} />}>
       <ListGroup>
         <StreetMapRow />

@@ -84,7 +84,7 @@ export function GapChart({analysis}: {analysis: RaceAnalysis}): ReactNode {
               {
                 y1: 0,
                 y2: SIGNAL_RANGE_METERS,
-                color: colors.band20,
+                color: colors.signalBand,
                 opacity: 0.16,
               },
             ]}

@@ -1,8 +1,9 @@
 import {useMemo, type ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {Icon} from '../../components/Icon';
+import {Metric} from '../../components/Metric';
 import {Fill, Row} from '../../components/Row';
 import {useRuns} from '../../contexts/useRuns';
 import {useRepositoryState} from '../../contexts/useTaskState';
@@ -18,34 +19,50 @@ export function NewBestsCard({run}: {run: RunSummary}): ReactNode {
     return null;
   }
 
+  const [{distance, seconds}] = newBests;
+  const medal = <Icon name="medal" size={30} color="medalIcon" />;
+  if (newBests.length === 1) {
+    return (
+      <Card accessible style={styles.card}>
+        <Row gap={10}>
+          {medal}
+          <Fill>
+            <AppText variant="strong">New personal best</AppText>
+          </Fill>
+          <View>
+            <Metric
+              label={distance.label}
+              value={formatRoundedDuration(seconds)}
+              size={22}
+            />
+          </View>
+        </Row>
+      </Card>
+    );
+  }
   return (
     <Card accessible style={styles.card}>
-      <Row>
-        <Icon name="medal" size={34} color="medalIcon" />
-        <Fill>
-          <AppText variant="strong">
-            {newBests.length === 1 ? 'New personal best' : 'New personal bests'}
-          </AppText>
-          <Row style={styles.bests}>
-            {newBests.map(({distance, seconds}) => (
-              <AppText
-                key={distance.key}
-                variant="caption"
-                color="secondaryText">
-                {`${distance.label} `}
-                <AppText variant="captionStrong">
-                  {formatRoundedDuration(seconds)}
-                </AppText>
-              </AppText>
-            ))}
-          </Row>
-        </Fill>
+      <Row gap={10}>
+        {medal}
+        <AppText variant="strong">New personal bests</AppText>
+      </Row>
+      <Row gap={0} style={styles.bests}>
+        {newBests.map(best => (
+          <View key={best.distance.key} style={styles.best}>
+            <Metric
+              label={best.distance.label}
+              value={formatRoundedDuration(best.seconds)}
+              size={22}
+            />
+          </View>
+        ))}
       </Row>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {paddingVertical: 10},
-  bests: {flexWrap: 'wrap'},
+  card: {paddingVertical: 10, gap: 6},
+  bests: {flexWrap: 'wrap', rowGap: 8},
+  best: {flexGrow: 1, minWidth: '33%'},
 });

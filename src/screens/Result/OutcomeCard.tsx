@@ -9,12 +9,14 @@ import Animated, {
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {Gradient} from '../../components/Gradient';
-import type {IconName} from '../../components/Icon';
+import {Icon, type IconName} from '../../components/Icon';
 import {IconBadge} from '../../components/IconBadge';
 import {Fill, Row} from '../../components/Row';
+import {Touchable} from '../../components/Touchable';
 import type {Outcome} from '../../domain/models';
 import type {ColorName} from '../../theme/colors';
 import {layout} from '../../theme/layout';
+import {useTheme} from '../../theme/useTheme';
 import type {OutcomeText} from './outcomeText';
 
 interface OutcomeStyle {
@@ -44,13 +46,17 @@ interface OutcomeCardProps {
   outcome: Outcome;
   text: OutcomeText;
   hasEntrance: boolean;
+  /** Omitted when there is no Shadow to race. */
+  onRaceAgain?(): void;
 }
 
 export function OutcomeCard({
   outcome,
   text,
   hasEntrance,
+  onRaceAgain,
 }: OutcomeCardProps): ReactNode {
+  const {colors} = useTheme();
   const {icon, badge, from, to} = OUTCOME_STYLES[outcome];
   const entrance = useSharedValue(hasEntrance ? 0 : 1);
   const badgeStyle = useAnimatedStyle(() => ({
@@ -71,9 +77,9 @@ export function OutcomeCard({
   }, [entrance]);
 
   return (
-    <Card accessible>
+    <Card>
       <Gradient from={from} to={to} borderRadius={layout.cardRadius} />
-      <Row gap={16}>
+      <Row accessible gap={16}>
         <Animated.View style={badgeStyle}>
           <IconBadge icon={icon} size={64} color={to} fill={badge} />
         </Animated.View>
@@ -97,10 +103,30 @@ export function OutcomeCard({
           </Animated.View>
         </Fill>
       </Row>
+      {onRaceAgain && (
+        <Touchable
+          aria-label="Race again"
+          onPress={onRaceAgain}
+          style={[styles.rematch, {borderColor: colors.heroTrack}]}>
+          <Icon name="flag-checkered" size={20} color="onHero" />
+          <AppText variant="strong" color="onHero">
+            Race again
+          </AppText>
+        </Touchable>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   title: {fontSize: 31, lineHeight: 37},
+  rematch: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    minHeight: layout.touchTarget + 2,
+    marginBottom: -layout.cardPadding,
+    borderTopWidth: 1,
+  },
 });

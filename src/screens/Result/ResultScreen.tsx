@@ -10,13 +10,14 @@ import {Fill} from '../../components/Row';
 import {Screen, ScrollScreen} from '../../components/Screen';
 import {UnsavedRunBanner} from '../../components/StorageNotices';
 import {useRun, useRunRecord} from '../../contexts/useRuns';
-import {useUnits} from '../../contexts/useSettings';
+import {useUnits, useUpdateSettings} from '../../contexts/useSettings';
 import {useShadow} from '../../contexts/useShadows';
 import {useToday} from '../../contexts/useToday';
 import {formatDayAndTime} from '../../domain/formatDate';
 import {getRunDate} from '../../domain/localDate';
 import type {RunSummary} from '../../domain/models';
 import {isDiscardOffered} from '../../domain/runRecord';
+import {getRematchSettings} from '../../domain/settings';
 import type {ScreenProps} from '../../navigation/types';
 import {useRootNavigation} from '../../navigation/useRootNavigation';
 import {GapChart} from './GapChart';
@@ -63,14 +64,22 @@ function Result({
   run: RunSummary;
   isJustFinished: boolean;
 }): ReactNode {
+  const navigation = useRootNavigation();
+  const updateSettings = useUpdateSettings();
   const units = useUnits();
   const {status, record} = useRunRecord(run.id);
-  const shadowName = useShadow(run.shadowId)?.name ?? DELETED_SHADOW_NAME;
+  const shadow = useShadow(run.shadowId);
+  const shadowName = shadow?.name ?? DELETED_SHADOW_NAME;
   const analysis = record?.analysis;
   const passedAtMeters = analysis?.passedAtMeters ?? run.distanceMeters;
   const isUnreadable = status === 'unreadable';
   const hasRoute = run.thumbnail !== null && !isUnreadable;
   const canKeepRunning = isJustFinished && run.outcome === 'loss';
+
+  function prepareRematch(): void {
+    updateSettings(getRematchSettings(run));
+    navigation.popTo('Tabs', {screen: 'Run'});
+  }
 
   return (
     <ScrollScreen
@@ -90,6 +99,7 @@ function Result({
         outcome={run.outcome}
         text={getOutcomeText({run, shadowName, passedAtMeters, units})}
         hasEntrance={isJustFinished}
+        onRaceAgain={shadow && prepareRematch}
       />
       {isJustFinished && isDiscardOffered(run) && <DiscardOffer run={run} />}
       <Card>

@@ -7,10 +7,7 @@ import {ActionRow, ListGroup} from '../../components/ListRows';
 import {SAVE_ERROR_MESSAGE, showErrorToast} from '../../components/Toasts';
 import {useTasks} from '../../contexts/TasksContext';
 import {useDeletion} from '../../contexts/useDeletion';
-import {useUpdateSettings} from '../../contexts/useSettings';
-import {useShadow} from '../../contexts/useShadows';
 import type {RunSummary} from '../../domain/models';
-import {getRematchSettings} from '../../domain/settings';
 import {
   getShadowIneligibility,
   MIN_SHADOW_METERS,
@@ -85,13 +82,6 @@ export function CreateShadowButton({
 export function RunActionList({run}: RunProps): ReactNode {
   const navigation = useRootNavigation();
   const {deleteRun} = useDeletion();
-  const updateSettings = useUpdateSettings();
-  const shadow = useShadow(run.shadowId);
-
-  function prepareRematch(): void {
-    updateSettings(getRematchSettings(run));
-    navigation.popTo('Tabs', {screen: 'Run'});
-  }
 
   async function deleteAndClose(): Promise<void> {
     if (await deleteRun(run.id)) {
@@ -101,13 +91,6 @@ export function RunActionList({run}: RunProps): ReactNode {
 
   return (
     <ListGroup>
-      {shadow && (
-        <ActionRow
-          icon="flag-checkered"
-          title="Race again"
-          onPress={prepareRematch}
-        />
-      )}
       <ActionRow
         icon="pencil"
         title={run.name === null ? 'Name this run' : 'Rename run'}

@@ -119,8 +119,23 @@ export function SplitsCard({record, shadowName}: SplitsCardProps): ReactNode {
     <Card style={styles.card}>
       <SectionHeader
         title="Splits"
-        detail={record.analysis ? `vs ${shadowName}` : `per ${units}`}
+        detail={record.analysis ? `vs ${shadowName}` : undefined}
       />
+      <Row aria-hidden gap={8}>
+        <AppText variant="label" color="secondaryText" style={styles.distance}>
+          {units}
+        </AppText>
+        <Fill>
+          <AppText variant="label" color="secondaryText">
+            Time
+          </AppText>
+        </Fill>
+        {record.analysis && (
+          <AppText variant="label" color="secondaryText">
+            +/−
+          </AppText>
+        )}
+      </Row>
       {visibleSplits.map((split, index) => (
         <SplitRow
           key={split.number}

@@ -1,6 +1,7 @@
 import {
   formatDistance,
   formatDistanceWithUnit,
+  formatHeadStart,
   formatTimeGain,
 } from '../../domain/format';
 import type {RaceComparison, RunSummary, Units} from '../../domain/models';
@@ -27,6 +28,17 @@ function describeGap(gapMeters: number, shadowName: string): string {
     return `Level with ${shadowName}`;
   }
   return `${meters} m ${gapMeters > 0 ? 'ahead of' : 'behind'} ${shadowName}`;
+}
+
+/** A slower time beside a lead, or a small deficit, needs this explanation. */
+function describeHeadStart({
+  shadowDelaySeconds,
+  comparison,
+}: RunSummary): string[] {
+  const isSlower = comparison !== null && comparison.gainedSeconds <= -0.5;
+  return isSlower && shadowDelaySeconds > 0
+    ? [`Times leave out your ${formatHeadStart(shadowDelaySeconds)} head start`]
+    : [];
 }
 
 /** Empty unless the runner finished manually before the Shadow's distance. */
@@ -78,6 +90,7 @@ export function getOutcomeText({
         subtitle: describeGap(gapMeters, shadowName),
         details: [
           ...timeGain,
+          ...describeHeadStart(run),
           ...(comparison ? describeEarlyFinish(run, comparison, units) : []),
         ],
       };
@@ -89,6 +102,7 @@ export function getOutcomeText({
         details: [
           ...timeGain,
           `${Math.max(1, Math.round(-gapMeters))} m behind at the end`,
+          ...describeHeadStart(run),
         ],
       };
   }

@@ -18,6 +18,7 @@ import {useDeletion} from '../../contexts/useDeletion';
 import {usePermissions} from '../../contexts/usePermissions';
 import {useSettings, useUpdateSettings} from '../../contexts/useSettings';
 import {UNITS} from '../../domain/models';
+import {UNIT_NAMES} from '../../domain/units';
 import {useRootNavigation} from '../../navigation/useRootNavigation';
 import type {LocationAccess} from '../../services/types';
 import {VolumeRow} from './VolumeRow';
@@ -71,7 +72,7 @@ function RunSettings(): ReactNode {
 function SoundSettings(): ReactNode {
   const {voiceOn, spokenSplitsOn, units} = useSettings();
   const updateSettings = useUpdateSettings();
-  const splitsDetail = `Time and gap at each ${units === 'km' ? 'km' : 'mile'}`;
+  const splitsDetail = `Pace and gap at each ${UNIT_NAMES[units]}`;
   return (
     <ListGroup>
       <SwitchRow

@@ -1,3 +1,4 @@
+import {format} from 'date-fns';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {LineChart} from 'react-native-chart-kit/v2';
@@ -10,13 +11,19 @@ import {useMeasuredSize} from '../../components/useMeasuredSize';
 import {useUnits} from '../../contexts/useSettings';
 import {getRaceTrend} from '../../domain/analysis/shadowHistory';
 import {formatSigned, formatTimeDifference} from '../../domain/format';
+import {getRunDate} from '../../domain/localDate';
 import type {RunSummary} from '../../domain/models';
-import {METERS_PER_UNIT} from '../../domain/units';
+import {METERS_PER_UNIT, UNIT_NAMES} from '../../domain/units';
 import {useTheme} from '../../theme/useTheme';
 
 const CHART_HEIGHT = 140;
 /** Keeps the axis at whole seconds when all races are close. */
 const MIN_AXIS_SECONDS = 2;
+
+function formatRaceDay(races: RunSummary[], runId: string): string {
+  const race = races.find(candidate => candidate.id === runId);
+  return race ? format(getRunDate(race), 'd MMM') : '';
+}
 
 export function TrendChart({races}: {races: RunSummary[]}): ReactNode {
   const {colors} = useTheme();
@@ -24,8 +31,9 @@ export function TrendChart({races}: {races: RunSummary[]}): ReactNode {
   const units = useUnits();
   const {width, onLayout} = useMeasuredSize();
   const data = getRaceTrend(races).map(
-    ({outcome, gainedSecondsPerKm}, index) => ({
+    ({runId, outcome, gainedSecondsPerKm}, index) => ({
       index,
+      dayText: formatRaceDay(races, runId),
       isWin: outcome === 'win',
       gainedSeconds:
         (gainedSecondsPerKm * METERS_PER_UNIT[units]) / METERS_PER_UNIT.km,
@@ -40,7 +48,7 @@ export function TrendChart({races}: {races: RunSummary[]}): ReactNode {
   const changeText =
     change === 0
       ? 'Holding steady'
-      : `${formatTimeDifference(change)}/${units} ${change > 0 ? 'faster' : 'slower'} over ${data.length} races`;
+      : `${formatTimeDifference(change)}/${units} ${change > 0 ? 'faster' : 'slower'} since ${data[0].dayText}`;
 
   return (
     <Card style={styles.card}>
@@ -69,9 +77,9 @@ export function TrendChart({races}: {races: RunSummary[]}): ReactNode {
                 strokeDasharray: [4, 4],
               },
             ]}
-            labelStrategy="show"
-            formatXLabel={(_, index) => (data[index].isWin ? 'W' : 'L')}
-            formatYLabel={seconds => `${formatSigned(seconds)} s`}
+            labelStrategy="skip"
+            formatXLabel={(_, index) => data[index].dayText}
+            formatYLabel={seconds => `${Math.abs(seconds)} s`}
             renderDot={({dataIndex, x, y}) => (
               <Circle
                 cx={x}
@@ -86,7 +94,7 @@ export function TrendChart({races}: {races: RunSummary[]}): ReactNode {
         )}
       </View>
       <AppText variant="caption" color="secondaryText">
-        {`Time gained on your Shadow per ${units}.`}
+        {`Above the line you were faster than your Shadow, per ${UNIT_NAMES[units]}.`}
       </AppText>
     </Card>
   );

@@ -9,6 +9,26 @@ import {useRacesByShadow, useShadows} from '../../contexts/useShadows';
 import {useRootNavigation} from '../../navigation/useRootNavigation';
 import {ShadowCard} from './ShadowCard';
 
+function NoShadows(): ReactNode {
+  const navigation = useRootNavigation();
+  return (
+    <EmptyState
+      illustration="shadow"
+      title="No Shadows yet"
+      message="Open a run in History to turn it into a Shadow you can race.">
+      <Button
+        label="Go to History"
+        onPress={() => navigation.navigate('Tabs', {screen: 'History'})}
+      />
+      <Button
+        variant="text"
+        label="Or race a steady pace"
+        onPress={() => navigation.navigate('CreatePaceShadow')}
+      />
+    </EmptyState>
+  );
+}
+
 export function ShadowsScreen(): ReactNode {
   const navigation = useRootNavigation();
   const contentStyle = useContentStyle('tabBar');
@@ -34,17 +54,7 @@ export function ShadowsScreen(): ReactNode {
         renderItem={({item}) => (
           <ShadowCard shadow={item} races={racesByShadow.get(item.id)} />
         )}
-        ListEmptyComponent={
-          <EmptyState
-            illustration="shadow"
-            title="No Shadows yet"
-            message="Open a run in History to turn it into a Shadow you can race.">
-            <Button
-              label="Go to History"
-              onPress={() => navigation.navigate('Tabs', {screen: 'History'})}
-            />
-          </EmptyState>
-        }
+        ListEmptyComponent={<NoShadows />}
       />
     </Screen>
   );

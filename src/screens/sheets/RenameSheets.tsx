@@ -65,7 +65,7 @@ export function RenameRunSheet({route}: ScreenProps<'RenameRun'>): ReactNode {
     <RenameSheet
       title="Name this run"
       savedName={useRun(runId)?.name ?? null}
-      placeholder="No name"
+      placeholder="Morning run"
       saveName={name => repository.renameRun(runId, name)}
     />
   );
