@@ -1,7 +1,7 @@
 import {decode, encode} from '@googlemaps/polyline-codec';
 import {countPoints, simplifyRoute} from './analysis/routeSimplification';
 import {getDistanceMeters} from './geo';
-import {runToCompletion, SAMPLES_PER_INCREMENT} from './incremental';
+import {SAMPLES_PER_INCREMENT} from './incremental';
 import {hasPosition} from './samples';
 import type {Incremental} from './incremental';
 import type {Position, Route, Sample} from './models';
@@ -88,10 +88,6 @@ export function* createRouteIncrementally(
   }
   return simplifyRoute(route, MAX_ROUTE_POINT_COUNT, MIN_TOLERANCE_METERS)
     .route;
-}
-
-export function createRoute(samples: readonly Sample[]): Route {
-  return runToCompletion(createRouteIncrementally(samples));
 }
 
 /** An outline of `route` as encoded polylines; null when it has no line. */

@@ -1,6 +1,6 @@
 import {getDistanceMeters, METERS_PER_DEGREE} from '../../src/domain/geo';
 import {
-  createRoute,
+  createRouteIncrementally,
   decodeThumbnail,
   EMPTY_LIVE_ROUTE,
   encodeThumbnail,
@@ -49,6 +49,10 @@ function countSectors(route: Route) {
   const getSector = ({lat, lon}: Position) =>
     Math.floor((4 * Math.atan2(lat, lon)) / Math.PI);
   return new Set(route.flat().map(getSector)).size;
+}
+
+function createRoute(samples: Sample[]) {
+  return runToCompletion(createRouteIncrementally(samples));
 }
 
 function createLiveRoute(samples: Sample[]) {
