@@ -9,7 +9,7 @@ import {Icon, type IconName} from './Icon';
 import {Fill, Row} from './Row';
 import {useAnnouncement} from './useAnnouncement';
 
-const BANNER_COLORS = {
+export const BANNER_COLORS = {
   info: {fill: 'card', icon: 'runner'},
   success: {fill: 'card', icon: 'win'},
   warning: {fill: 'warningSurface', icon: 'warning'},

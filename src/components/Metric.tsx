@@ -86,7 +86,7 @@ interface MetricRowProps {
 }
 
 function getFittingSize(metrics: MetricValue[], width: number): number {
-  // The hyphens of an unknown pace are narrow, so it takes a usual pace's width.
+  // An unknown pace counts as a usual one, so that a stop changes no size.
   const digitCount = metrics
     .map(metric => (metric.value === UNKNOWN_TIME ? '0:00' : metric.value))
     .join('').length;
@@ -131,7 +131,7 @@ export function getRunMetrics(
 
 const styles = StyleSheet.create({
   // Without spacing, the font joins two hyphens into one bar.
-  unknown: {letterSpacing: 1.5, fontVariant: ['proportional-nums']},
+  unknown: {letterSpacing: 0.6},
   unit: {letterSpacing: 0},
   row: {flexDirection: 'row', gap: METRIC_GAP},
   metric: {flexGrow: 1, flexShrink: 1, alignItems: 'center'},

@@ -74,9 +74,7 @@ describe('Shadow detail', () => {
 
     expect(screen.getByLabelText('Won–lost 2–0')).toBeOnTheScreen();
     expect(screen.getByLabelText('Your best 7:30')).toBeOnTheScreen();
-    expect(
-      screen.getByText(/^20 s\/km faster since \d+ Jan$/),
-    ).toBeOnTheScreen();
+    expect(screen.getByText('20 s/km faster since 1 Jun')).toBeOnTheScreen();
     expect(getRunLabels()).toHaveLength(2);
   });
 

@@ -9,7 +9,8 @@ import type {Position} from '../../domain/models';
 import type {MapMarker} from '../../services/types';
 import type {ActiveRun} from '../../tasks/types';
 import {layout} from '../../theme/layout';
-import {getNotice, RunNotice} from './RunNotice';
+import {getNotice} from './getNotice';
+import {RunNotice} from './RunNotice';
 
 const MIN_MAP_HEIGHT = 64;
 const MIN_HEIGHT_FOR_NOTICE_AND_MAP = 170;
@@ -54,7 +55,7 @@ export function MapArea({run}: {run: ActiveRun}): ReactNode {
     height >= (notice ? MIN_HEIGHT_FOR_NOTICE_AND_MAP : MIN_MAP_HEIGHT);
   return (
     <View onLayout={onLayout} style={styles.area}>
-      {notice && <RunNotice notice={notice} fillsArea={!hasMap} />}
+      {notice && <RunNotice notice={notice} isLarge={!hasMap} />}
       {hasMap && (
         <LiveMap
           route={run.route}

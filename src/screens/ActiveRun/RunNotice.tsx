@@ -1,127 +1,95 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
-import {Banner, type BannerProps} from '../../components/Banner';
+import {AppText} from '../../components/AppText';
+import {Banner, BANNER_COLORS} from '../../components/Banner';
+import {Card} from '../../components/Card';
 import {Icon} from '../../components/Icon';
+import {useIsCompactWindow} from '../../components/Screen';
 import {Touchable} from '../../components/Touchable';
-import {
-  usePermissions,
-  type BlockedAccess,
-} from '../../contexts/usePermissions';
-import type {ActiveRun} from '../../tasks/types';
+import {useAnnouncement} from '../../components/useAnnouncement';
+import {usePermissions} from '../../contexts/usePermissions';
+import {useTheme} from '../../theme/useTheme';
+import type {Notice} from './getNotice';
 import {RUN_TOUCH_TARGET} from './RunControls';
 
-interface Notice extends Pick<
-  BannerProps,
-  'tone' | 'icon' | 'title' | 'message'
-> {
-  opensSettings?: boolean;
-}
+const MAX_FONT_SCALE = 1.15;
 
-/** The most important notice for the state of the run, or null. */
-export function getNotice(
-  {status, hasWriteFailed}: ActiveRun,
-  blockedAccess: BlockedAccess | null,
-): Notice | null {
-  const isRace = status.race !== null;
-  if (blockedAccess) {
-    return {
-      tone: 'warning',
-      icon: 'map-marker-off',
-      title:
-        blockedAccess === 'imprecise'
-          ? 'Precise Location is off'
-          : 'Location is off',
-      message: 'Open Settings to keep recording.',
-      opensSettings: true,
-    };
-  }
-  if (status.phase === 'waitingForGps') {
-    return {
-      tone: 'info',
-      icon: 'crosshairs',
-      title: 'Waiting for GPS',
-      message: 'The clock starts when your position is found.',
-    };
-  }
-  if (status.phase === 'paused') {
-    return {
-      tone: 'info',
-      icon: 'pause-circle',
-      title: 'Paused',
-      message: isRace
-        ? 'Your Shadow waits until you resume.'
-        : 'Nothing is recorded until you resume.',
-    };
-  }
-  if (status.isGpsWeak) {
-    return {
-      tone: 'warning',
-      icon: 'crosshairs-question',
-      title: 'Weak GPS – keep going',
-      message: isRace
-        ? 'You can’t lose while the signal is gone.'
-        : 'Distance catches up when GPS returns.',
-    };
-  }
-  if (status.phase === 'autoPaused') {
-    return {
-      tone: 'info',
-      icon: 'motion-pause',
-      title: 'Auto-paused',
-      message: isRace
-        ? 'This stop doesn’t count. Your Shadow waits.'
-        : 'The run resumes when you move.',
-    };
-  }
-  if (status.phase === 'stopped' && isRace) {
-    return {
-      tone: 'success',
-      icon: 'shield-check',
-      title: 'It’s safe to wait',
-      message: 'You can’t lose while you stand still.',
-    };
-  }
-  if (hasWriteFailed) {
-    return {
-      tone: 'warning',
-      icon: 'content-save-alert',
-      title: 'Couldn’t save, still recording',
-      message: 'Keep Yesterpace open. It will try again.',
-    };
-  }
-  return null;
+/** Takes the place of the map. */
+function LargeNotice({tone, icon, title, message}: Notice): ReactNode {
+  const {colors} = useTheme();
+  const isCompact = useIsCompactWindow();
+  const text = {
+    align: 'center',
+    maxFontSizeMultiplier: MAX_FONT_SCALE,
+    numberOfLines: 1,
+    adjustsFontSizeToFit: true,
+  } as const;
+  return (
+    <Card
+      accessible
+      role="alert"
+      style={[
+        styles.large,
+        {backgroundColor: colors[BANNER_COLORS[tone].fill]},
+      ]}>
+      <Icon
+        name={icon}
+        size={isCompact ? 28 : 44}
+        color={BANNER_COLORS[tone].icon}
+      />
+      <AppText {...text} variant={isCompact ? 'subheading' : 'heading'}>
+        {title}
+      </AppText>
+      <AppText
+        {...text}
+        variant={isCompact ? 'caption' : 'body'}
+        color="secondaryText">
+        {message}
+      </AppText>
+    </Card>
+  );
 }
 
 interface RunNoticeProps {
   notice: Notice;
-  fillsArea: boolean;
+  isLarge: boolean;
 }
 
-export function RunNotice({notice, fillsArea}: RunNoticeProps): ReactNode {
+export function RunNotice({notice, isLarge}: RunNoticeProps): ReactNode {
   const {openSettings} = usePermissions();
   const {opensSettings, ...content} = notice;
-  const banner = (
+  useAnnouncement(`${notice.title}. ${notice.message}`);
+
+  const card = isLarge ? (
+    <LargeNotice {...content} />
+  ) : (
     <Banner
       {...content}
-      isAnnounced
-      maxFontScale={1.15}
+      maxFontScale={MAX_FONT_SCALE}
       trailing={opensSettings && <Icon name="chevron-right" />}
-      style={[styles.banner, fillsArea && styles.filling]}
+      style={styles.banner}
     />
   );
   return opensSettings ? (
     <Touchable
-      aria-label={`${content.title}. Open Settings`}
+      aria-label={`${notice.title}. Open Settings`}
       onPress={openSettings}
-      style={fillsArea && styles.filling}>
-      {banner}
+      style={isLarge && styles.fill}>
+      {card}
     </Touchable>
   ) : (
-    banner
+    card
   );
 }
 
 const styles = StyleSheet.create({
   banner: {minHeight: RUN_TOUCH_TARGET, paddingVertical: 4},
-  filling: {flexGrow: 1},
+  large: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingVertical: 0,
+  },
+  fill: {flex: 1},
 });

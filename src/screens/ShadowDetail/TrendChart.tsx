@@ -94,7 +94,7 @@ export function TrendChart({races}: {races: RunSummary[]}): ReactNode {
         )}
       </View>
       <AppText variant="caption" color="secondaryText">
-        {`Above the line you were faster than your Shadow, per ${UNIT_NAMES[units]}.`}
+        {`Per ${UNIT_NAMES[units]}. Above the line, you were faster.`}
       </AppText>
     </Card>
   );
