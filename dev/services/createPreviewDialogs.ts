@@ -10,8 +10,5 @@ export function createPreviewDialogs(outputs: StoreApi<Outputs>): Dialogs {
         {label: 'Cancel', value: false},
         {label: confirmLabel, value: true, isDestructive: true},
       ]),
-    showMessage(title, message) {
-      showSystemAlert(outputs, title, message, [{label: 'OK', value: null}]);
-    },
   };
 }

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {PropsWithChildren, ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {layout} from '../theme/layout';
+import type {TextVariant} from '../theme/typography';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 import {Fill, Row} from './Row';
@@ -15,26 +16,38 @@ interface TitleProps extends PropsWithChildren {
   title: string;
 }
 
-/** A tab's large title, with `children` at the trailing edge. */
+function Title({
+  text,
+  variant,
+}: {
+  text: string;
+  variant: TextVariant;
+}): ReactNode {
+  return (
+    <Fill>
+      <AppText
+        role="heading"
+        variant={variant}
+        numberOfLines={1}
+        adjustsFontSizeToFit>
+        {text}
+      </AppText>
+    </Fill>
+  );
+}
+
+/** A large title, with `children` at the trailing edge. */
 export function TitleHeader({title, children}: TitleProps): ReactNode {
   return (
     <HeaderBar>
-      <Fill>
-        <AppText
-          role="heading"
-          variant="title"
-          numberOfLines={1}
-          adjustsFontSizeToFit>
-          {title}
-        </AppText>
-      </Fill>
+      <Title text={title} variant="title" />
       {children}
     </HeaderBar>
   );
 }
 
 /** A pushed screen's back button and title. */
-export function BackHeader({title, children}: TitleProps): ReactNode {
+export function BackHeader({title}: {title: string}): ReactNode {
   const navigation = useNavigation();
   return (
     <HeaderBar>
@@ -44,16 +57,7 @@ export function BackHeader({title, children}: TitleProps): ReactNode {
         label="Back"
         onPress={navigation.goBack}
       />
-      <Fill>
-        <AppText
-          role="heading"
-          variant="heading"
-          numberOfLines={1}
-          adjustsFontSizeToFit>
-          {title}
-        </AppText>
-      </Fill>
-      {children}
+      <Title text={title} variant="heading" />
     </HeaderBar>
   );
 }

@@ -1,10 +1,10 @@
-import type {ReactNode} from 'react';
+import {useEffect, type ReactNode} from 'react';
 import {useTasks} from '../contexts/TasksContext';
 import {useRepositoryState} from '../contexts/useTaskState';
 import {formatCount} from '../domain/format';
 import {AsyncButton} from './AsyncButton';
 import {Banner} from './Banner';
-import {showSaveError, showSuccessToast} from './Toasts';
+import {showErrorToast, showSaveError, showSuccessToast} from './Toasts';
 
 /** Shown while the final write of a run has failed. */
 export function UnsavedRunBanner(): ReactNode {
@@ -37,6 +37,18 @@ export function UnsavedRunBanner(): ReactNode {
       />
     )
   );
+}
+
+/** Reports damage when it is found, wherever the runner is. History keeps a banner. */
+export function useUnreadableRecordsToast(): void {
+  const hasUnreadableRecord = useRepositoryState(
+    state => state.unreadableRecordCount > 0,
+  );
+  useEffect(() => {
+    if (hasUnreadableRecord) {
+      showErrorToast('Some saved data is damaged');
+    }
+  }, [hasUnreadableRecord]);
 }
 
 export function UnreadableRecordsBanner(): ReactNode {

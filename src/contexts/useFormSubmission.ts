@@ -1,6 +1,5 @@
-import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
-import {useServices} from './ServicesContext';
+import {useLeaveConfirmation} from './useLeaveConfirmation';
 
 interface FormSubmissionOptions {
   /** When true, leaving the screen needs a confirmation. */
@@ -21,23 +20,16 @@ export function useFormSubmission({
   saveForm,
   onSaved,
 }: FormSubmissionOptions): FormSubmission {
-  const navigation = useNavigation();
-  const {dialogs} = useServices();
   const [status, setStatus] = useState<
     'editing' | 'saving' | 'saved' | 'failed'
   >('editing');
   // A ref, because a second tap can arrive before the next render.
   const isLocked = useRef(false);
 
-  usePreventRemove(hasUnsavedText && status !== 'saved', async ({data}) => {
-    const isConfirmed = await dialogs.confirmAction({
-      title: 'Discard your changes?',
-      message: 'The name you typed hasn’t been saved.',
-      confirmLabel: 'Discard',
-    });
-    if (isConfirmed) {
-      navigation.dispatch(data.action);
-    }
+  useLeaveConfirmation(hasUnsavedText && status !== 'saved', {
+    title: 'Discard your changes?',
+    message: 'The name you typed hasn’t been saved.',
+    confirmLabel: 'Discard',
   });
 
   // `onSaved` navigates, so it runs after the render that lifts the guard.

@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useEffect, useMemo, type ReactNode} from 'react';
+import {useUnreadableRecordsToast} from '../components/StorageNotices';
 import {useTasks} from '../contexts/TasksContext';
 import {useRepositoryState} from '../contexts/useTaskState';
 import {ActiveRunScreen} from '../screens/ActiveRun/ActiveRunScreen';
@@ -48,6 +49,7 @@ export function RootNavigator(): ReactNode {
     return {...theme, colors: {...theme.colors, background: colors.sheet}};
   }, [isDark, colors]);
 
+  useUnreadableRecordsToast();
   useEffect(() => followRecorder(navigator, recorder), [navigator, recorder]);
   useEffect(
     () => followHome(navigator, locationMonitor),

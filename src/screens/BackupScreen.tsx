@@ -1,4 +1,4 @@
-import {useEffect, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useStore} from 'zustand';
 import {Banner} from '../components/Banner';
 import {Button} from '../components/Button';
@@ -7,6 +7,7 @@ import {BackHeader} from '../components/Headers';
 import {ScrollScreen} from '../components/Screen';
 import {TransferCard} from '../components/TransferCard';
 import {useTasks} from '../contexts/TasksContext';
+import {useTransferScreen} from '../contexts/useTransferScreen';
 import {formatCount} from '../domain/format';
 import type {BackupState} from '../tasks/types';
 
@@ -79,7 +80,7 @@ export function BackupScreen(): ReactNode {
   const state = useStore(backup.store);
   const isRunning = state.phase === 'writing' || state.phase === 'restoring';
 
-  useEffect(() => backup.clearResult, [backup]);
+  useTransferScreen({...backup, isRunning});
 
   return (
     <ScrollScreen

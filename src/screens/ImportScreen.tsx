@@ -1,4 +1,4 @@
-import {useEffect, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 import {AppText} from '../components/AppText';
@@ -15,6 +15,7 @@ import {TransferCard} from '../components/TransferCard';
 import {useTasks} from '../contexts/TasksContext';
 import {useRun} from '../contexts/useRuns';
 import {useUnits} from '../contexts/useSettings';
+import {useTransferScreen} from '../contexts/useTransferScreen';
 import {formatCount, formatDistanceTimePace} from '../domain/format';
 import {MAX_ACTIVITY_FILE_MEGABYTES} from '../formats/limits';
 import {useRootNavigation} from '../navigation/useRootNavigation';
@@ -91,7 +92,11 @@ export function ImportScreen(): ReactNode {
   const header = <BackHeader title="Import runs" />;
   const importedCount = files.filter(file => file.status === 'imported').length;
 
-  useEffect(() => importer.clearResults, [importer]);
+  useTransferScreen({
+    isRunning,
+    clearResult: importer.clearResults,
+    cancelTransfer: importer.cancelImport,
+  });
 
   function chooseFiles(): void {
     importer

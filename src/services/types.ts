@@ -91,7 +91,6 @@ export interface Confirmation {
 
 export interface Dialogs {
   confirmAction(confirmation: Confirmation): Promise<boolean>;
-  showMessage(title: string, message: string): void;
 }
 
 export type HapticEvent = 'selection' | 'start' | 'pause' | 'finish';

@@ -74,6 +74,9 @@ export function createAppTasks(services: Services): AppTasks {
       ]);
       if (repository.store.getState().status === 'ready') {
         await prepareRecovery();
+      } else {
+        // Recovery would have removed what a killed run left on the lock screen.
+        await services.progressSurface.clearProgress();
       }
     },
     dispose() {

@@ -62,7 +62,9 @@ export function createLocationMonitor({
       return;
     }
     cancelSignalTimeout?.();
-    cancelSignalTimeout = clock.startTimer(WEAK_GPS_MS, resetGpsSignal);
+    cancelSignalTimeout = clock.startTimer(WEAK_GPS_MS, () =>
+      setStateIfChanged('gpsSignal', 'weak'),
+    );
     const isAccurate = fix.accuracy <= MAX_ACCURACY_METERS;
     setStateIfChanged('gpsSignal', isAccurate ? 'ready' : 'weak');
   }

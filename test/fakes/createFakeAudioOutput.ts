@@ -1,6 +1,6 @@
 import type {AudioOutput, Clock} from '../../src/services/types';
 
-export const SOUND_DURATION_MS = 1000;
+const SOUND_DURATION_MS = 1000;
 
 export interface AudioPlay {
   kind: 'file' | 'speech';

@@ -91,7 +91,7 @@ describe('gpsSignal', () => {
 
   test.each([
     ['ready', 14_999],
-    ['searching', 15_000],
+    ['weak', 15_000],
   ])('is %s %d ms after the last fix', async (expected, elapsedMs) => {
     const {clock, emitFix, getSignal} = await createSignalFixture();
 

@@ -97,6 +97,16 @@ describe('stored data', () => {
     expect(getRunLabels()).toHaveLength(1);
   });
 
+  test('the lock screen is cleared even when storage cannot be read', async () => {
+    const keyValueStore = await createStore();
+    keyValueStore.setInterceptor(() => Promise.reject(new Error('I/O error')));
+    const progressSurface = {showProgress: jest.fn(), clearProgress: jest.fn()};
+
+    await renderApp({services: {keyValueStore, progressSurface}});
+
+    expect(progressSurface.clearProgress).toHaveBeenCalledTimes(1);
+  });
+
   test('a newer format asks for an update and is left unchanged', async () => {
     const keyValueStore = await createStore();
     keyValueStore.entries.set('formatVersion', '2');
@@ -118,6 +128,15 @@ describe('stored data', () => {
 
     expect(screen.getByText('1 saved item couldn’t be read')).toBeOnTheScreen();
     expect(getRunLabels()).toHaveLength(1);
+  });
+
+  test('unreadable settings are reported at launch', async () => {
+    const keyValueStore = await createStore();
+    keyValueStore.entries.set('settings', '{');
+
+    await renderApp({services: {keyValueStore}});
+
+    expect(screen.getByText('Some saved data is damaged')).toBeOnTheScreen();
   });
 
   test('a run with unreadable samples shows its totals only', async () => {

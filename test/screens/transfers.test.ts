@@ -61,7 +61,8 @@ describe('import', () => {
     expect(getControl('Choose files')).toBeEnabled();
   });
 
-  test('Cancel stops an import in progress', async () => {
+  /** Returns the function that lets the import continue. */
+  async function startBlockedImport() {
     const file = createFakePickedFile(RUN_FILE);
     let unblockReads = () => {};
     const readsUnblocked = new Promise<void>(resolve => {
@@ -74,6 +75,11 @@ describe('import', () => {
           readsUnblocked.then(() => file.readBytes(offset, length)),
       },
     ]);
+    return unblockReads;
+  }
+
+  test('Cancel stops an import in progress', async () => {
+    const unblockReads = await startBlockedImport();
     expect(screen.getByRole('progressbar')).toBeOnTheScreen();
 
     await pressControls('Cancel');
@@ -81,6 +87,15 @@ describe('import', () => {
 
     expect(screen.getByText('Cancelled')).toBeOnTheScreen();
     expect(getHeading('0 runs imported')).toBeOnTheScreen();
+  });
+
+  test('leaving the screen stops an import in progress', async () => {
+    const unblockReads = await startBlockedImport();
+
+    await pressControls('Back');
+    await performAction(unblockReads);
+
+    expect(getHeading('No runs yet')).toBeOnTheScreen();
   });
 
   test('the results are cleared on leaving the screen', async () => {

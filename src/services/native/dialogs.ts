@@ -13,5 +13,4 @@ export const dialogs: Dialogs = {
         },
       ]);
     }),
-  showMessage: (title, message) => Alert.alert(title, message),
 };

@@ -1,0 +1,30 @@
+import {useLayoutEffect} from 'react';
+import {useLeaveConfirmation} from './useLeaveConfirmation';
+
+interface TransferScreenOptions {
+  isRunning: boolean;
+  /** Both must be stable. */
+  clearResult(): void;
+  cancelTransfer(): void;
+}
+
+/**
+ * Ties an import, backup or restore to its screen, so that it cannot continue
+ * into a run or into "Delete all data".
+ */
+export function useTransferScreen({
+  isRunning,
+  clearResult,
+  cancelTransfer,
+}: TransferScreenOptions): void {
+  useLeaveConfirmation(isRunning, {
+    title: 'Stop and leave?',
+    message: 'Nothing that is already on this iPhone is lost.',
+    confirmLabel: 'Stop',
+  });
+
+  useLayoutEffect(() => {
+    clearResult();
+    return cancelTransfer;
+  }, [clearResult, cancelTransfer]);
+}
