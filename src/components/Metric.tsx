@@ -72,7 +72,11 @@ export function Metric({
       aria-label={`${label} ${value} ${unit ?? ''}`.trim()}
       style={styles.metric}>
       <NumberText value={value} unit={unit} size={size} />
-      <AppText variant="label" color="secondaryText" numberOfLines={1}>
+      <AppText
+        variant="label"
+        color="secondaryText"
+        numberOfLines={1}
+        adjustsFontSizeToFit>
         {label}
       </AppText>
     </View>

@@ -35,7 +35,7 @@ export const maxFontScales: Record<TextVariant, number> = {
   subheading: 1.6,
   strong: 1.8,
   body: 2,
-  caption: 2,
+  caption: 1.7,
   captionStrong: 1.6,
   small: 1.3,
   label: 1.3,

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Banner, BANNER_COLORS} from '../../components/Banner';
 import {Card} from '../../components/Card';
@@ -18,6 +18,8 @@ const MAX_FONT_SCALE = 1.15;
 function LargeNotice({tone, icon, title, message}: Notice): ReactNode {
   const {colors} = useTheme();
   const isCompact = useIsCompactWindow();
+  // Larger text leaves a small phone no room for the icon.
+  const hasIcon = useWindowDimensions().fontScale <= 1 || !isCompact;
   const text = {
     align: 'center',
     maxFontSizeMultiplier: MAX_FONT_SCALE,
@@ -32,11 +34,13 @@ function LargeNotice({tone, icon, title, message}: Notice): ReactNode {
         styles.large,
         {backgroundColor: colors[BANNER_COLORS[tone].fill]},
       ]}>
-      <Icon
-        name={icon}
-        size={isCompact ? 28 : 44}
-        color={BANNER_COLORS[tone].icon}
-      />
+      {hasIcon && (
+        <Icon
+          name={icon}
+          size={isCompact ? 28 : 44}
+          color={BANNER_COLORS[tone].icon}
+        />
+      )}
       <AppText {...text} variant={isCompact ? 'subheading' : 'heading'}>
         {title}
       </AppText>

@@ -46,7 +46,10 @@ export const ShadowCard = memo(function MemoizedShadowCard({
               {shadow.name}
             </AppText>
             <Row gap={8} style={styles.wrap}>
-              <AppText variant="caption" color="secondaryText">
+              <AppText
+                variant="caption"
+                color="secondaryText"
+                style={styles.character}>
                 {isUnraced ? `${characterName} · Not raced yet` : characterName}
               </AppText>
               {races && <RecentResults races={races} maxCount={4} />}
@@ -83,5 +86,6 @@ const styles = StyleSheet.create({
     gap: layout.gap,
   },
   identity: {gap: 2},
+  character: {flexShrink: 1},
   wrap: {flexWrap: 'wrap'},
 });
