@@ -3,6 +3,7 @@ import {normalizeName} from '../domain/names';
 import {createRunRecordIncrementally} from '../domain/runRecord';
 import {runInTimeSlices} from '../services/runInTimeSlices';
 import {buildTrackIncrementally} from './activity/buildTrack';
+import {isNonFootSport} from './activity/sports';
 import {ImportError} from './ImportError';
 import {BYTES_PER_MEGABYTE, MAX_ACTIVITY_FILE_MEGABYTES} from './limits';
 import {createActivityReader} from './readers/createActivityReader';
@@ -67,6 +68,14 @@ function isValidUtcOffset(minutes: number | null): minutes is number {
   );
 }
 
+/** Personal bests are derived from `fastestSecondsByDistance` alone. */
+function omitFastestStretches(record: RunRecord): RunRecord {
+  return {
+    ...record,
+    summary: {...record.summary, fastestSecondsByDistance: {}},
+  };
+}
+
 /**
  * Reads a GPX, TCX or FIT file as a finished free run. Rejects with an
  * `ImportError` when the file holds no usable run.
@@ -89,7 +98,7 @@ export async function readActivity(
   await options.onProgress?.(TRACK_PROGRESS_FRACTION);
 
   const lastSample = samples[samples.length - 1];
-  const record = createRunRecordIncrementally({
+  const recordComputation = createRunRecordIncrementally({
     header: {
       id: options.runId,
       startedAt: new Date(startMs).toISOString(),
@@ -115,5 +124,8 @@ export async function readActivity(
     endedAt: new Date(endMs).toISOString(),
     shadowTrack: null,
   });
-  return runComputation(record, options);
+  const record = await runComputation(recordComputation, options);
+  return activity.sports.some(isNonFootSport)
+    ? omitFastestStretches(record)
+    : record;
 }

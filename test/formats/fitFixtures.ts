@@ -3,18 +3,32 @@ import {getCoordinates, START_MS} from './xmlFixtures';
 import type {FixturePoint} from './xmlFixtures';
 
 // Message numbers, field numbers and enum values of the FIT profile.
-const MESSAGE = {fileId: 0, session: 18, record: 20, event: 21, activity: 34};
+const MESSAGE = {
+  fileId: 0,
+  session: 18,
+  lap: 19,
+  record: 20,
+  event: 21,
+  activity: 34,
+};
 const FILE_TYPE = {activity: 4, workout: 5, course: 6};
 const EVENT_TYPE = {start: 0, stop: 1, stopAll: 4};
+const SPORT = {running: 1, cycling: 2};
 const TIMER_EVENT = 0;
 const TIMESTAMP_FIELD = 253;
 const SEMICIRCLES_PER_DEGREE = 2 ** 31 / 180;
+
+interface FitTotals {
+  timerSeconds: number;
+  totalMeters: number;
+}
 
 interface FitOptions {
   points: FixturePoint[];
   fileType?: keyof typeof FILE_TYPE;
   timerEvents?: [seconds: number, type: keyof typeof EVENT_TYPE][];
-  session?: {timerSeconds: number; totalMeters: number};
+  laps?: FitTotals[];
+  session?: FitTotals & {sport?: keyof typeof SPORT};
   utcOffsetMinutes?: number;
 }
 
@@ -55,10 +69,18 @@ function createRecordFields(point: FixturePoint) {
   return fields;
 }
 
+function createTotalFields({timerSeconds, totalMeters}: FitTotals) {
+  return [
+    createIntegerField(8, timerSeconds * 1000),
+    createIntegerField(9, totalMeters * 100),
+  ];
+}
+
 export function buildFit({
   points,
   fileType = 'activity',
   timerEvents = [],
+  laps = [],
   session,
   utcOffsetMinutes,
 }: FitOptions) {
@@ -76,10 +98,13 @@ export function buildFit({
       createEnumField(1, EVENT_TYPE[type]),
     ]);
   }
+  for (const lap of laps) {
+    encoder.writeMessage(MESSAGE.lap, createTotalFields(lap));
+  }
   if (session) {
     encoder.writeMessage(MESSAGE.session, [
-      createIntegerField(8, session.timerSeconds * 1000),
-      createIntegerField(9, session.totalMeters * 100),
+      createEnumField(5, SPORT[session.sport ?? 'running']),
+      ...createTotalFields(session),
     ]);
   }
   if (utcOffsetMinutes !== undefined) {

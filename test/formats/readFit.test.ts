@@ -96,3 +96,20 @@ test('imports a treadmill run without a route', async () => {
 
   expect(summary).toMatchObject({distanceMeters: 300, thumbnail: null});
 });
+
+test("a treadmill run with only lap distances has each lap's pace", async () => {
+  const fit = buildFit({
+    points: [0, 25, 50, 75, 100].map(seconds => ({seconds})),
+    laps: [
+      {timerSeconds: 50, totalMeters: 100},
+      {timerSeconds: 50, totalMeters: 200},
+    ],
+    session: {timerSeconds: 100, totalMeters: 300},
+  });
+
+  const {samples} = await readContent(fit);
+
+  expect(samples.map(sample => sample.cumMeters)).toEqual([
+    0, 50, 100, 200, 300,
+  ]);
+});

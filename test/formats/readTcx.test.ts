@@ -76,6 +76,27 @@ describe('a treadmill run', () => {
 
     expect(samples.map(sample => sample.cumMeters)).toEqual([0, 100, 400]);
   });
+
+  test("with only lap distances has each lap's pace", async () => {
+    const tcx = buildTcx(
+      {
+        points: [{seconds: 0}, {seconds: 25}, {seconds: 50}],
+        timerSeconds: 50,
+        totalMeters: 100,
+      },
+      {
+        points: [{seconds: 75}, {seconds: 100}],
+        timerSeconds: 50,
+        totalMeters: 200,
+      },
+    );
+
+    const {samples} = await readContent(tcx);
+
+    expect(samples.map(sample => sample.cumMeters)).toEqual([
+      0, 50, 100, 200, 300,
+    ]);
+  });
 });
 
 describe('the timer', () => {

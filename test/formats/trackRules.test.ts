@@ -70,7 +70,7 @@ describe('a new segment', () => {
     });
   });
 
-  test('after a longer interval is a pause, even if the runner moved', async () => {
+  test('after a longer interval is a pause, even if the runner walked on', async () => {
     const gpx = buildGpx(
       buildPoints(),
       buildPoints({startSeconds: 120, startMeters: 330}),
@@ -82,6 +82,42 @@ describe('a new segment', () => {
       pauseCount: 1,
     });
   });
+
+  test.each([
+    ["after 10 s at the run's pace is moving time", 10, 30, 630, 210, 0],
+    ["after 120 s at the run's pace is moving time", 120, 360, 960, 320, 0],
+    [
+      "after 120 s at 80% of the run's speed is moving time",
+      120,
+      288,
+      888,
+      320,
+      0,
+    ],
+    ['after a 120 s walk is a pause', 120, 180, 600, 200, 1],
+    ['after a 120 s drive is a pause', 120, 960, 600, 200, 1],
+    [
+      "after over 5 min is a pause, even at the run's pace",
+      301,
+      903,
+      600,
+      200,
+      1,
+    ],
+  ])(
+    '%s',
+    async (_title, gapSeconds, gapMeters, meters, seconds, pauseCount) => {
+      const gpx = buildGpx(
+        buildPoints(),
+        buildPoints({
+          startSeconds: 100 + gapSeconds,
+          startMeters: 300 + gapMeters,
+        }),
+      );
+
+      expect(await readTotals(gpx)).toEqual({meters, seconds, pauseCount});
+    },
+  );
 });
 
 describe('timestamps', () => {

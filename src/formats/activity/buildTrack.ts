@@ -1,10 +1,11 @@
 import {quantizeSample} from '../../domain/samples';
 import {ImportError} from '../ImportError';
 import {orderPoints} from './orderPoints';
+import {mergeSimultaneousPoints} from './partialPoints';
 import {applyPauses} from './pauses';
 import {isTooFast, limitStepSpeeds, removePositionSpikes} from './spikes';
 import {createSteps, getElapsedSeconds} from './steps';
-import {applyTotalDistance} from './totalDistance';
+import {applyLapDistances, applyTotalDistance} from './totalDistance';
 import type {Incremental} from '../../domain/incremental';
 import type {Position, Sample, TrackPoint} from '../../domain/models';
 import type {Activity, ActivityPoint, Step, TimedPoint} from './types';
@@ -125,10 +126,13 @@ function accumulateSteps(steps: readonly Step[]): ImportedTrack {
   if (progress.cumMeters === 0) {
     throw new ImportError('no_distance');
   }
+  // Measured from the inner point, so that paused time moves neither bound.
+  const firstStep = movingSteps[0];
+  const lastStep = movingSteps[movingSteps.length - 1];
   return {
     samples,
-    startMs: movingSteps[0].from.timeMs,
-    endMs: movingSteps[movingSteps.length - 1].to.timeMs,
+    startMs: Math.round(firstStep.to.timeMs - firstStep.seconds * 1000),
+    endMs: Math.round(lastStep.from.timeMs + lastStep.seconds * 1000),
   };
 }
 
@@ -139,7 +143,7 @@ function* measureTrack(
   if (activity.points.length === 1) {
     throw new ImportError('no_distance');
   }
-  const points = orderPoints(timedPoints);
+  const points = orderPoints(mergeSimultaneousPoints(timedPoints));
   const lastPoint = points[points.length - 1];
   if (getElapsedSeconds(points[0], lastPoint) < MIN_ELAPSED_SECONDS) {
     throw new ImportError('timestamps_do_not_advance');
@@ -150,6 +154,7 @@ function* measureTrack(
   const steps = createSteps(plausiblePoints);
   yield;
   applyPauses(steps, activity);
+  applyLapDistances(steps, activity);
   limitStepSpeeds(steps);
   applyTotalDistance(steps, activity);
   yield;

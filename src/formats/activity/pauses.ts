@@ -1,18 +1,23 @@
 import {MAX_SPEED_METERS_PER_SECOND} from '../../domain/run/fixFilter';
 import {STOP_SPEED_METERS_PER_SECOND} from '../../domain/run/speed';
+import {MAX_RECORDING_INTERVAL_SECONDS} from '../limits';
 import {sumSteps} from './steps';
 import type {Activity, PauseInterval, Step} from './types';
 
-/** A longer step is a gap in the recording. */
-const MAX_RECORDING_INTERVAL_SECONDS = 30;
 /** A runner who resumes further away moved during the pause. */
 const MAX_STOP_METERS = 50;
+/** The moving time of `MAX_STOP_METERS` at the lowest moving speed. */
+const MAX_STOP_MOVING_SECONDS = MAX_STOP_METERS / STOP_SPEED_METERS_PER_SECOND;
 /** A shorter difference is rounding or the recording interval, not a pause. */
 const MIN_PAUSE_SECONDS = 5;
 /** A segment that starts within this many typical intervals is only a lap. */
 const MAX_LAP_GAP_INTERVAL_COUNT = 3;
 /** A step below this share of the mean speed may hide stopped time. */
 const SLOW_STEP_SPEED_FRACTION = 0.5;
+/** Relative to the mean speed. Excludes a walk or a drive between segments. */
+const MAX_SIGNAL_LOSS_SPEED_DEVIATION = 0.25;
+/** Over a longer gap, a drive with stops can average the run's speed. */
+const MAX_SIGNAL_LOSS_SECONDS = 300;
 
 function isGap(step: Step): boolean {
   return step.seconds > MAX_RECORDING_INTERVAL_SECONDS;
@@ -104,7 +109,26 @@ function getMedianSeconds(steps: readonly Step[]): number {
   return sortedSeconds[Math.floor(sortedSeconds.length / 2)];
 }
 
-function findPausedSteps(steps: readonly Step[]): Step[] {
+/** True when the runner kept running between two segments, without GPS. */
+function isSignalLoss({meters, seconds}: Step, meanSpeed: number): boolean {
+  return (
+    seconds <= MAX_SIGNAL_LOSS_SECONDS &&
+    Math.abs(meters / seconds - meanSpeed) <
+      MAX_SIGNAL_LOSS_SPEED_DEVIATION * meanSpeed
+  );
+}
+
+/** The mean speed while moving within a segment; 0 without such a step. */
+function getMeanSpeed(steps: readonly Step[]): number {
+  const runningSteps = steps.filter(
+    step => hasRunningSpeed(step) && !step.to.startsSegment,
+  );
+  return runningSteps.length > 0
+    ? sumSteps(runningSteps, 'meters') / sumSteps(runningSteps, 'seconds')
+    : 0;
+}
+
+function findPausedSteps(steps: readonly Step[], meanSpeed: number): Step[] {
   const maxLapGapSeconds = steps.some(step => step.to.startsSegment)
     ? Math.max(
         MIN_PAUSE_SECONDS,
@@ -114,7 +138,9 @@ function findPausedSteps(steps: readonly Step[]): Step[] {
   return steps.filter(
     step =>
       (isGap(step) && !hasRunningSpeed(step)) ||
-      (step.to.startsSegment && step.seconds > maxLapGapSeconds),
+      (step.to.startsSegment &&
+        step.seconds > maxLapGapSeconds &&
+        !isSignalLoss(step, meanSpeed)),
   );
 }
 
@@ -123,21 +149,31 @@ function findPausedSteps(steps: readonly Step[]): Step[] {
  * They are kept at the mean speed, so that a Shadow neither waits nor jumps.
  */
 function inferPauses(steps: readonly Step[]): void {
-  const pausedSteps = findPausedSteps(steps);
-  if (pausedSteps.length === 0) {
-    return;
-  }
-  const runningSteps = steps.filter(hasRunningSpeed);
-  const secondsPerMeter =
-    sumSteps(runningSteps, 'seconds') / sumSteps(runningSteps, 'meters');
-  for (const step of pausedSteps) {
+  const meanSpeed = getMeanSpeed(steps);
+  for (const step of findPausedSteps(steps, meanSpeed)) {
     const isStop =
-      runningSteps.length > 0 &&
-      !step.to.startsSegment &&
-      step.meters <= MAX_STOP_METERS;
+      meanSpeed > 0 && !step.to.startsSegment && step.meters <= MAX_STOP_METERS;
     step.meters = isStop ? step.meters : 0;
-    step.seconds = isStop ? step.meters * secondsPerMeter : 0;
+    step.seconds = isStop ? step.meters / meanSpeed : 0;
     step.hasPause = true;
+  }
+}
+
+/**
+ * Clears the stops at the start of `steps`. No run leads into them: their outer
+ * point is a stale fix. A paused step that also holds real running is kept.
+ */
+function clearLeadingStops(steps: readonly Step[]): void {
+  for (const step of steps) {
+    const isStop =
+      step.hasPause &&
+      step.meters <= MAX_STOP_METERS &&
+      step.seconds <= MAX_STOP_MOVING_SECONDS;
+    if (!isStop) {
+      return;
+    }
+    step.meters = 0;
+    step.seconds = 0;
   }
 }
 
@@ -155,4 +191,6 @@ export function applyPauses(
   } else if (!steps.some(step => step.hasPause)) {
     inferPauses(steps);
   }
+  clearLeadingStops(steps);
+  clearLeadingStops([...steps].reverse());
 }

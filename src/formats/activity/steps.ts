@@ -1,4 +1,5 @@
 import {getDistanceMeters} from '../../domain/geo';
+import {interpolatePositions} from './partialPoints';
 import type {Step, TimedPoint} from './types';
 
 export function getElapsedSeconds(from: TimedPoint, to: TimedPoint): number {
@@ -41,7 +42,8 @@ export function createSteps(points: readonly TimedPoint[]): Step[] {
       point.position !== null ||
       (hasDeviceDistance && point.deviceMeters !== null),
   );
-  const stepPoints = measuredPoints.length > 1 ? measuredPoints : points;
+  const stepPoints =
+    measuredPoints.length > 1 ? interpolatePositions(measuredPoints) : points;
 
   return stepPoints.slice(1).map((to, index) => {
     const from = stepPoints[index];

@@ -22,11 +22,20 @@ export interface PauseInterval {
   endMs: number;
 }
 
+/** The device's totals for one lap. */
+export interface Lap {
+  totalMeters: number | null;
+  timerSeconds: number | null;
+}
+
 /** What the GPX, TCX and FIT readers have in common. */
 export interface Activity {
   name: string | null;
   utcOffsetMinutes: number | null;
+  /** The declared sport of each track or session, as the file spells it. */
+  sports: string[];
   points: ActivityPoint[];
+  laps: Lap[];
   /** From timer events, in order of time. */
   pauses: PauseInterval[];
   /** The device's totals for the whole activity. */

@@ -64,7 +64,7 @@ function readUtcOffsetMinutes({activity}: ParsedFit): number | null {
 }
 
 function convertFit(fit: ParsedFit): Activity {
-  const {records = [], sessions = []} = fit;
+  const {records = [], laps = [], sessions = []} = fit;
   const fileType = fit.file_ids?.[0]?.type ?? 'activity';
   if (fileType === 'course' || fileType === 'segment') {
     throw new ImportError('route_only');
@@ -75,6 +75,7 @@ function convertFit(fit: ParsedFit): Activity {
   return {
     name: fit.workout?.wkt_name ?? null,
     utcOffsetMinutes: readUtcOffsetMinutes(fit),
+    sports: sessions.map(session => String(session.sport ?? '')),
     points: records.map(record => ({
       timeMs: record.timestamp?.getTime() ?? null,
       position: createPosition(
@@ -84,6 +85,10 @@ function convertFit(fit: ParsedFit): Activity {
       deviceMeters: record.distance ?? null,
       movingSeconds: null,
       startsSegment: false,
+    })),
+    laps: laps.map(lap => ({
+      totalMeters: lap.total_distance ?? null,
+      timerSeconds: lap.total_timer_time ?? null,
     })),
     pauses: readPauses(fit),
     totalMeters: sumTotals(sessions.map(session => session.total_distance)),

@@ -16,6 +16,7 @@ const GARMIN_TOTALS_ELEMENT = 'TrackStatsExtension';
 
 interface GpxTrack {
   name: string;
+  sport: string;
   points: ActivityPoint[];
   startMs: number | null;
   utcOffsetMinutes: number | null;
@@ -26,6 +27,7 @@ interface GpxTrack {
 function createEmptyTrack(): GpxTrack {
   return {
     name: '',
+    sport: '',
     points: [],
     startMs: null,
     utcOffsetMinutes: null,
@@ -43,6 +45,8 @@ function readTrackElement(
   const isGarminTotal = parentName === GARMIN_TOTALS_ELEMENT;
   if (name === 'name' && parentName === 'trk') {
     track.name = text.trim();
+  } else if (name === 'type' && parentName === 'trk') {
+    track.sport = text;
   } else if (
     name === GPX_EXTENSION.totalMeters ||
     (isGarminTotal && name === 'Distance')
@@ -140,9 +144,11 @@ export function createGpxHandler(): XmlHandler {
       return {
         name: timedTracks[0]?.name || documentName,
         utcOffsetMinutes: timedTracks[0]?.utcOffsetMinutes ?? null,
+        sports: timedTracks.map(each => each.sport),
         points: (timedTracks.length > 0 ? timedTracks : tracks).flatMap(
           each => each.points,
         ),
+        laps: [],
         pauses: [],
         totalMeters: sumTotals(timedTracks.map(each => each.totalMeters)),
         timerSeconds: sumTotals(timedTracks.map(each => each.timerSeconds)),

@@ -6,18 +6,14 @@ import {
   parseTimestamp,
   sumTotals,
 } from './values';
-import type {ActivityPoint} from '../activity/types';
+import type {ActivityPoint, Lap} from '../activity/types';
 import type {XmlHandler} from './types';
-
-interface TcxLap {
-  totalMeters: number | null;
-  timerSeconds: number | null;
-}
 
 /** Reads the laps of every <Activity>. A <Course> has invented times. */
 export function createTcxHandler(): XmlHandler {
   const points: ActivityPoint[] = [];
-  const laps: TcxLap[] = [];
+  const laps: Lap[] = [];
+  const sports: string[] = [];
   let point: ActivityPoint | null = null;
   let lat: number | null = null;
   let lon: number | null = null;
@@ -50,7 +46,7 @@ export function createTcxHandler(): XmlHandler {
     }
   }
 
-  function readLapElement(lap: TcxLap, name: string, text: string): void {
+  function readLapElement(lap: Lap, name: string, text: string): void {
     if (name === 'TotalTimeSeconds') {
       lap.timerSeconds = parseNumber(text);
     } else if (name === 'DistanceMeters') {
@@ -59,7 +55,7 @@ export function createTcxHandler(): XmlHandler {
   }
 
   return {
-    openElement(name) {
+    openElement(name, getAttributes) {
       if (isInCourse) {
         return;
       }
@@ -72,6 +68,8 @@ export function createTcxHandler(): XmlHandler {
         startsSegment = true;
       } else if (name === 'Lap') {
         laps.push({totalMeters: null, timerSeconds: null});
+      } else if (name === 'Activity') {
+        sports.push(getAttributes().Sport ?? '');
       } else if (name === 'Course') {
         isInCourse = true;
         hasCourse = true;
@@ -100,7 +98,9 @@ export function createTcxHandler(): XmlHandler {
         name: notes,
         // "Z" says nothing about the local time.
         utcOffsetMinutes: utcOffsetMinutes || null,
+        sports,
         points,
+        laps,
         pauses: [],
         totalMeters: sumTotals(laps.map(lap => lap.totalMeters)),
         timerSeconds: sumTotals(laps.map(lap => lap.timerSeconds)),
