@@ -1,10 +1,11 @@
 import * as v from 'valibot';
-import type {RunRecord, Sample} from '../domain/models';
+import type {RunRecord, RunSummary, Sample} from '../domain/models';
 import {
   listRuns,
   type StorageContext,
   type Tables,
 } from './createStorageContext';
+import {isSameActivity, MAX_START_DIFFERENCE_MS} from './isSameActivity';
 import {SETTINGS_KEY} from './keys';
 import {addRace, mergeTallies, type ShadowTally} from './shadowRaces';
 import {
@@ -29,17 +30,22 @@ export interface BackupMethods {
   /** Resolves to null when the Shadow is missing or unreadable. */
   loadShadowBackup(shadowId: string): Promise<ShadowBackup | null>;
   getPortableSettings(): PortableSettings;
-  /** Resolves to false when the stored copy was already the same or newer. */
+  /**
+   * Resolves to false when the stored copy was already the same or newer, or
+   * when `record` is an imported run that is stored under another id.
+   */
   mergeRun(record: RunRecord): Promise<boolean>;
   /** Resolves to false when the stored copy was already the same or newer. */
   mergeShadow(shadow: ShadowBackup): Promise<boolean>;
   mergePortableSettings(settings: PortableSettings): Promise<void>;
-  /** Updates `store` with the merged records, once instead of per record. */
+  /** Ends a restore, and updates `store` once instead of per record. */
   publishMergedRecords(): void;
 }
 
 export function createBackupMethods(context: StorageContext): BackupMethods {
   const {database, enqueueAccess} = context;
+  /** The runs of the current restore's file that have been read so far. */
+  const backupRunIds = new Set<string>();
 
   async function listRecordIds(): ReturnType<BackupMethods['listRecordIds']> {
     while (context.tables.runIndex.hasUnloadedPages()) {
@@ -64,10 +70,36 @@ export function createBackupMethods(context: StorageContext): BackupMethods {
     });
   }
 
+  /** Ignores the file's own runs, so that a restore on a new phone is exact. */
+  async function hasStoredDuplicate(
+    {runIndex}: Tables,
+    run: RunSummary,
+  ): Promise<boolean> {
+    const startMs = Date.parse(run.startedAt);
+    const candidates = [
+      ...(await runIndex.readMonthRuns(startMs - MAX_START_DIFFERENCE_MS)),
+      ...(await runIndex.readMonthRuns(startMs + MAX_START_DIFFERENCE_MS)),
+    ];
+    return candidates.some(
+      candidate =>
+        !backupRunIds.has(candidate.id) && isSameActivity(candidate, run),
+    );
+  }
+
   function mergeRun(record: RunRecord): Promise<boolean> {
-    return enqueueAccess(async ({runs}) => {
-      const {id, updatedAt} = record.summary;
+    return enqueueAccess(async tables => {
+      const {runs} = tables;
+      const {id, updatedAt, source} = record.summary;
       const stored = await runs.readSummary(id);
+      backupRunIds.add(id);
+      // Each import of the same activity file gets a new id.
+      const isUnknownImport = !stored && source === 'imported';
+      if (
+        isUnknownImport &&
+        (await hasStoredDuplicate(tables, record.summary))
+      ) {
+        return false;
+      }
       const isRestoredNewer = isNewer(updatedAt, stored?.updatedAt);
       // Samples never change, so any copy can replace unreadable ones.
       const hasSamples = (await runs.readRun(id)) !== null;
@@ -143,6 +175,9 @@ export function createBackupMethods(context: StorageContext): BackupMethods {
     mergeRun,
     mergeShadow,
     mergePortableSettings,
-    publishMergedRecords: () => context.publishState(),
+    publishMergedRecords() {
+      backupRunIds.clear();
+      context.publishState();
+    },
   };
 }
