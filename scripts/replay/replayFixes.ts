@@ -1,11 +1,35 @@
 import {createRunState} from '../../src/domain/run/createRunState';
+import {isOutage} from '../../src/domain/run/measurements';
 import {stepRun} from '../../src/domain/run/stepRun';
 import type {Fix, RunResult, Sample} from '../../src/domain/models';
-import type {RunAction, RunSetup} from '../../src/domain/run/types';
+import type {RunAction, RunEvent, RunSetup} from '../../src/domain/run/types';
 
 export interface ReplayedRun {
   result: RunResult;
   samples: Sample[];
+}
+
+function createEvent(action: RunAction, timeMs: number): RunEvent {
+  return {wallTimeMs: timeMs, monotonicTimeMs: timeMs, ...action};
+}
+
+function createEvents(
+  startTimestamp: number,
+  fixes: readonly Fix[],
+): RunEvent[] {
+  const events: RunEvent[] = [];
+  let timeMs = startTimestamp;
+  for (const fix of fixes) {
+    if (isOutage(fix.timestamp - timeMs)) {
+      // The app ticks during an outage, which can fire a time target.
+      events.push(createEvent({kind: 'tick'}, fix.timestamp - 1));
+    }
+    if (fix.timestamp > timeMs) {
+      timeMs = fix.timestamp;
+    }
+    events.push(createEvent({kind: 'fix', fix}, timeMs));
+  }
+  return [...events, createEvent({kind: 'finish'}, timeMs)];
 }
 
 /**
@@ -18,21 +42,13 @@ export function replayFixes(
   startTimestamp: number,
   fixes: readonly Fix[],
 ): ReplayedRun | null {
-  let wallTimeMs = startTimestamp;
-  let state = createRunState(setup, {wallTimeMs, monotonicTimeMs: wallTimeMs});
+  let state = createRunState(setup, {
+    wallTimeMs: startTimestamp,
+    monotonicTimeMs: startTimestamp,
+  });
   const samples: Sample[] = [];
-  const actions: RunAction[] = fixes.map(fix => ({kind: 'fix', fix}));
-  actions.push({kind: 'finish'});
-
-  for (const action of actions) {
-    if (action.kind === 'fix' && action.fix.timestamp > wallTimeMs) {
-      wallTimeMs = action.fix.timestamp;
-    }
-    const step = stepRun(state, {
-      wallTimeMs,
-      monotonicTimeMs: wallTimeMs,
-      ...action,
-    });
+  for (const event of createEvents(startTimestamp, fixes)) {
+    const step = stepRun(state, event);
     state = step.state;
     for (const effect of step.effects) {
       if (effect.kind === 'sample') {

@@ -32,6 +32,11 @@ export interface AccuracyCase {
   summarizeTrials(values: number[]): number;
 }
 
+interface RaceOptions {
+  createInterruption?(speedMetersPerSecond: number): Interval[];
+  isSpeedUnknown?: boolean;
+}
+
 function createUpperBounds(
   nominalValue: number,
   highValue: number | null,
@@ -52,30 +57,42 @@ function getPercentile95(values: number[]): number {
   return sortedValues[Math.ceil(0.95 * values.length) - 1];
 }
 
+/** `RACE_SECONDS` of movement, with `interruption` inserted at 2:00. */
+function createRaceIntervals(
+  speedMetersPerSecond: number,
+  interruption: readonly Interval[],
+): Interval[] {
+  const elapsedSeconds = interruption
+    .filter(interval => interval.speedMetersPerSecond > 0)
+    .reduce((sum, {seconds}) => sum + seconds, INTERRUPTION_START_SECONDS);
+  return [
+    {seconds: INTERRUPTION_START_SECONDS, speedMetersPerSecond},
+    ...interruption,
+    {seconds: RACE_SECONDS - elapsedSeconds, speedMetersPerSecond},
+  ];
+}
+
+/** A stop between 4 s of uniform deceleration and 4 s of acceleration. */
+function createGradualStop(speed: number, seconds: number): Interval[] {
+  const acceleration = [1 / 8, 3 / 8, 5 / 8, 7 / 8].map(fraction => ({
+    seconds: 1,
+    speedMetersPerSecond: speed * fraction,
+  }));
+  const deceleration = [...acceleration].reverse();
+  return [...deceleration, {seconds, speedMetersPerSecond: 0}, ...acceleration];
+}
+
 function createRaceCase(
   title: string,
   bounds: AccuracyCase['bounds'],
   speedRatio: number,
-  interruption?: {kind: 'stop' | 'outage'; seconds: number},
+  {createInterruption, isSpeedUnknown}: RaceOptions = {},
 ): AccuracyCase {
-  const speedMetersPerSecond = SHADOW_SPEED * speedRatio;
-  const isOutage = interruption?.kind === 'outage';
-  const interruptionSeconds = interruption?.seconds ?? 0;
-  const intervals: Interval[] = [
-    {seconds: INTERRUPTION_START_SECONDS, speedMetersPerSecond},
-    {
-      seconds: interruptionSeconds,
-      speedMetersPerSecond: isOutage ? speedMetersPerSecond : 0,
-      isOutage,
-    },
-    {
-      seconds:
-        RACE_SECONDS -
-        INTERRUPTION_START_SECONDS -
-        (isOutage ? interruptionSeconds : 0),
-      speedMetersPerSecond,
-    },
-  ];
+  const speed = SHADOW_SPEED * speedRatio;
+  const intervals = createRaceIntervals(
+    speed,
+    createInterruption?.(speed) ?? [],
+  ).map(interval => ({...interval, isSpeedUnknown}));
   return {
     title,
     unit: '%',
@@ -138,13 +155,26 @@ export const ACCURACY_CASES: readonly AccuracyCase[] = [
     'Runner 3% faster, 60 s stop at 2:00, loses',
     createUpperBounds(5, null),
     1.03,
-    {kind: 'stop', seconds: 60},
+    {createInterruption: () => [{seconds: 60, speedMetersPerSecond: 0}]},
+  ),
+  createRaceCase(
+    'The same with a gradual stop and no reported speed',
+    {nominalNoise: null, highNoise: null},
+    1.03,
+    {
+      createInterruption: speed => createGradualStop(speed, 60),
+      isSpeedUnknown: true,
+    },
   ),
   createRaceCase(
     'Runner 5% faster, 45 s outage at 2:00, loses',
     createUpperBounds(8, null),
     1.05,
-    {kind: 'outage', seconds: 45},
+    {
+      createInterruption: speed => [
+        {seconds: 45, speedMetersPerSecond: speed, isOutage: true},
+      ],
+    },
   ),
   createDistanceCase(
     'Distance error, 20 min at 3 m/s, p95',

@@ -12,6 +12,8 @@ export interface Interval {
   speedMetersPerSecond: number;
   /** The runner moves, but no fix arrives. */
   isOutage?: boolean;
+  /** Each fix reports a speed of -1. */
+  isSpeedUnknown?: boolean;
 }
 
 /** Records `intervals` at 1 Hz, after a first fix at the initial speed. */
@@ -24,12 +26,14 @@ export function simulateRun(
   let timestamp = START_TIMESTAMP;
   runner.advanceRunner(0, intervals[0].speedMetersPerSecond);
   const fixes: Fix[] = [runner.readFix(timestamp)];
-  for (const {seconds, speedMetersPerSecond, isOutage} of intervals) {
+  for (const interval of intervals) {
+    const {seconds, speedMetersPerSecond, isOutage, isSpeedUnknown} = interval;
     for (let second = 0; second < seconds; second += 1) {
       runner.advanceRunner(1, speedMetersPerSecond);
       timestamp += 1000;
       if (!isOutage) {
-        fixes.push(runner.readFix(timestamp));
+        const fix = runner.readFix(timestamp);
+        fixes.push(isSpeedUnknown ? {...fix, speed: -1} : fix);
       }
     }
   }

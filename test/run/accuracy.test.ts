@@ -7,8 +7,10 @@ import {
 } from '../../scripts/simulation/accuracyCases';
 import {getDistanceMeters} from '../../src/domain/geo';
 
+const BOUNDED_CASES = ACCURACY_CASES.filter(({bounds}) => bounds.nominalNoise);
+
 // 25 trials resolve 4%, which catches regressions. `npm run simulate` measures.
-test.each(ACCURACY_CASES)('nominal noise meets the bound: $title', testCase => {
+test.each(BOUNDED_CASES)('nominal noise meets the bound: $title', testCase => {
   const options = {seed: 1, trialCount: 25};
   const value = measureCase(testCase, 'nominalNoise', options);
   expect(isWithinBound(value, testCase.bounds.nominalNoise)).toBe(true);

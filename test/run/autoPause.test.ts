@@ -65,16 +65,19 @@ test.each([
 );
 
 test.each([
-  ['reported', {}],
-  ['unknown', {speed: -1}],
-])('loses no time or distance at a restart with %s speeds', (_, changes) => {
-  const run = startStop(60, changes);
-  run.moveRunner(20, 3, changes);
-  expect(run.getStatus()).toMatchObject({
-    movingSeconds: 41,
-    distanceMeters: 120,
-  });
-});
+  {kind: 'reported', changes: {}, movingSeconds: 41},
+  {kind: 'unknown', changes: {speed: -1}, movingSeconds: 40},
+])(
+  'loses no time or distance at a restart with $kind speeds',
+  ({changes, movingSeconds}) => {
+    const run = startStop(60, changes);
+    run.moveRunner(20, 3, changes);
+    expect(run.getStatus()).toMatchObject({
+      movingSeconds,
+      distanceMeters: 120,
+    });
+  },
+);
 
 test('starts a new segment at the resume', () => {
   const run = startStop(30);
@@ -108,6 +111,14 @@ test('keeps the start of a stop through 3 noisy readings of 0.8 m/s', () => {
   run.moveRunner(3, 0, {speed: 0.8});
   run.moveRunner(20, 0);
   expect(run.getStatus().movingSeconds).toBe(21);
+});
+
+test('keeps the start of a stop that begins with drift at unknown speed', () => {
+  const run = startRun({}, {speed: -1});
+  run.moveRunner(20, 3, {speed: -1});
+  run.moveRunner(3, 0.7, {speed: -1});
+  run.moveRunner(20, 0, {speed: -1});
+  expect(run.getStatus().movingSeconds).toBe(20);
 });
 
 test('ends a stop that turns into a walk at 0.8 m/s', () => {
@@ -164,6 +175,13 @@ describe('in a race', () => {
   test('loses after a short stop that let the Shadow pass', () => {
     const run = startRaceStop(8);
     run.moveRunner(5, 3);
+    expect(run.getResult()?.outcome).toBe('loss');
+  });
+
+  test('loses after slowing to a walk at 0.9 m/s with unknown speed', () => {
+    const run = startRace();
+    run.moveRunner(20, 3, {speed: -1});
+    run.moveRunner(15, 0.9, {speed: -1});
     expect(run.getResult()?.outcome).toBe('loss');
   });
 

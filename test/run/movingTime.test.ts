@@ -63,7 +63,7 @@ describe('manual pause', () => {
     run.sendAction({kind: 'resume'});
     run.moveRunner(11, 3);
     expect(run.getStatus()).toMatchObject({
-      movingSeconds: 21,
+      movingSeconds: 20,
       distanceMeters: 60,
     });
   });
@@ -80,7 +80,7 @@ describe('manual pause', () => {
     run.moveRunner(1, 3);
     expect(run.getSamples().slice(-2)).toMatchObject([
       {t: 10, segmentIndex: 0},
-      {t: 11, segmentIndex: 1},
+      {t: 10, segmentIndex: 1},
     ]);
   });
 

@@ -1,4 +1,4 @@
-import {START_MS, startRace, startRun} from './createRunDriver';
+import {getLatitude, START_MS, startRace, startRun} from './createRunDriver';
 
 test.each([
   {seconds: 14.999, isGpsWeak: false},
@@ -61,25 +61,64 @@ test('mutes signals', () => {
   expect(run.getEffects('signal')).toMatchObject([{elapsedSeconds: 10}]);
 });
 
-test('never auto-pauses', () => {
+test('never auto-pauses before a fix returns', () => {
   const run = startRun();
   run.moveRunner(8, 0);
   run.moveWithoutFixes(30);
-  run.sendFix({speed: 0});
-  expect(run.getStatus().movingSeconds).toBe(38);
+  expect(run.getStatus()).toMatchObject({phase: 'stopped', movingSeconds: 38});
+});
+
+test.each([0, -1])(
+  'stays moving time if it began while running, at reported speed %d',
+  speed => {
+    const run = startRun();
+    run.moveRunner(20, 3);
+    run.moveWithoutFixes(30);
+    run.sendFix({speed});
+    run.moveRunner(15, 0, {speed});
+    expect(run.getStatus().movingSeconds).toBe(50);
+  },
+);
+
+test('stays moving time after a single reading of 0 m/s', () => {
+  const run = startRun();
+  run.moveRunner(60, 3);
+  run.moveRunner(1, 3, {speed: 0});
+  run.moveWithoutFixes(60, 1.5);
+  run.sendFix();
+  expect(run.getStatus().movingSeconds).toBe(121);
 });
 
 test('recognises an outage from a timestamp that leads the clock', () => {
-  const run = startRun();
-  run.moveRunner(8, 0);
-  run.advanceTime(4);
-  run.sendFix({speed: 0, timestamp: START_MS + 14_000});
-  expect(run.getSamples().at(-1)?.t).toBe(14);
+  const run = startRace({shadowDelaySeconds: 0});
+  run.moveRunner(10, 2.5);
+  run.advanceTime(4, 2.5);
+  run.sendFix({timestamp: START_MS + 16_000});
+  expect(run.getSamples().at(-1)?.t).toBe(16);
+  expect(run.getResult()).toBeUndefined();
 });
 
+test.each(
+  [5, 6, 10].flatMap(seconds => [
+    [seconds, 0],
+    [seconds, -1],
+  ]),
+)(
+  'counts no drift with a fix every %d s at reported speed %d',
+  (seconds, speed) => {
+    const run = startRun({autoPause: false}, {speed});
+    run.moveRunner(1, 0, {speed});
+    for (const meters of [2.8, 4, 1, 4, 0, 1]) {
+      run.advanceTime(seconds);
+      run.sendFix({speed, latitude: getLatitude(meters)});
+    }
+    expect(run.getStatus().distanceMeters).toBe(0);
+  },
+);
+
 test.each([
-  {seconds: 4.999, expectedOutcome: 'loss'},
-  {seconds: 5, expectedOutcome: undefined},
+  {seconds: 5, expectedOutcome: 'loss'},
+  {seconds: 5.001, expectedOutcome: undefined},
 ])(
   'has outcome $expectedOutcome when 2 negative samples are $seconds s apart',
   ({seconds, expectedOutcome}) => {

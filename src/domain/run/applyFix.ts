@@ -1,66 +1,50 @@
-import {quantizeSample} from '../samples';
-import {appendRecentPoint} from './currentSpeed';
 import {emitPendingSamples, emitSample} from './emitSamples';
-import {filterFix, getDisplacementSpeed} from './fixFilter';
-import {getMovingSeconds, OUTAGE_MS} from './measurements';
-import {advanceOdometer, moveCountedPosition} from './odometer';
-import {applyOutage} from './outage';
+import {filterFix} from './fixFilter';
+import {closeSegment} from './manualPause';
+import {isOutage} from './measurements';
+import {measureSample} from './measureSample';
+import {moveCountedPosition} from './odometer';
+import {endOutage} from './outage';
 import {checkLoss} from './race';
-import {pauseAutomatically, startSegment} from './segments';
+import {
+  pauseAutomatically,
+  resumeAutomatically,
+  startSegment,
+} from './segments';
 import {appendRecentFix, getSmoothedSpeed, isBelowStopSpeed} from './speed';
-import {classifyStop, detectStop, findRestartFixes} from './stop';
+import {
+  classifyStop,
+  detectStop,
+  detectStopAtPreviousFix,
+  findRestartFixes,
+} from './stop';
 import {isDistanceTargetReached} from './targetCrossing';
-import type {Fix, Sample} from '../models';
+import type {Fix} from '../models';
 import type {TimedFix} from './fixFilter';
 import type {RunState, RunStep} from './types';
 
-function updateSpeed(
-  state: RunState,
-  fix: TimedFix,
-  previousFix: TimedFix | null,
-): void {
-  if (previousFix && fix.timeMs - previousFix.timeMs >= OUTAGE_MS) {
-    // The speed at `fix` says nothing about the outage. Its straight line
-    // counts, unless the runner stood before it and has hardly moved since.
-    state.isStationary &&= isBelowStopSpeed(
-      getDisplacementSpeed(previousFix, fix),
-    );
-    state.recentFixes = [fix];
-  } else {
-    state.recentFixes = appendRecentFix(state.recentFixes, fix);
-    state.isStationary = isBelowStopSpeed(getSmoothedSpeed(state.recentFixes));
-  }
+function updateSpeed(state: RunState, fix: TimedFix): void {
+  state.recentFixes = appendRecentFix(state.recentFixes, fix);
+  state.isStationary = isBelowStopSpeed(getSmoothedSpeed(state.recentFixes));
 }
 
 /** Continues from `relocationFix`, with no distance or line across the jump. */
 function relocateRunner(step: RunStep, relocationFix: TimedFix): void {
   const {state} = step;
+  closeSegment(step, null);
   emitPendingSamples(step);
   state.recentFixes = [relocationFix];
   state.odometer = moveCountedPosition(state.odometer, relocationFix);
   state.segmentIndex += 1;
-}
-
-function measureSample(state: RunState, fix: TimedFix): Sample {
-  state.odometer = state.isStationary
-    ? moveCountedPosition(state.odometer, fix)
-    : advanceOdometer(state.odometer, fix);
-  const sample = quantizeSample({
-    t: getMovingSeconds(state, fix.timeMs),
-    cumMeters: state.odometer.meters,
-    lat: fix.lat,
-    lon: fix.lon,
-    accuracy: fix.accuracy,
-    segmentIndex: state.segmentIndex,
-  });
-  state.lastFixSeconds = sample.t;
-  state.recentPoints = appendRecentPoint(state.recentPoints, sample);
-  return sample;
+  state.negativeGapCount = 0;
 }
 
 function recordFix(step: RunStep, fix: TimedFix): void {
   const {state} = step;
   const sample = measureSample(state, fix);
+  if (state.plan.autoPause) {
+    state.stop ??= detectStopAtPreviousFix(state.recentFixes);
+  }
   const update =
     state.stop && !isDistanceTargetReached(state.plan, sample.cumMeters)
       ? classifyStop(state.stop, state.recentFixes)
@@ -79,45 +63,47 @@ function recordFix(step: RunStep, fix: TimedFix): void {
   }
 }
 
-/** Backdates the resume to the last fix before the restart. */
-function resumeOnRestart(step: RunStep): void {
+function applyAcceptedFix(step: RunStep, fix: TimedFix): void {
   const {state} = step;
-  const restartFixes = findRestartFixes(state.recentFixes);
-  if (restartFixes) {
-    startSegment(step, restartFixes[0].timeMs);
-    state.isStationary = false;
-    restartFixes.forEach(fix => emitSample(step, measureSample(state, fix)));
+  closeSegment(step, fix);
+  // Timestamps, not the clock, decide this: a late fix is not a missing fix.
+  const previousFix = state.recentFixes.at(-1);
+  if (previousFix && isOutage(fix.timeMs - previousFix.timeMs)) {
+    endOutage(step, previousFix, fix);
+  } else {
+    updateSpeed(state, fix);
   }
-}
 
-export function applyFix(step: RunStep, rawFix: Fix): void {
-  const {state} = step;
-  const previousFix = state.filter.lastAcceptedFix;
-  const {
-    filter,
-    acceptedFix: fix,
-    relocationFix,
-  } = filterFix(state.filter, rawFix, state.clock);
-  if (fix && fix.timeMs > state.clock.nowMs) {
-    // A timestamp may lead the clock slightly, and so end an outage unseen.
-    state.clock = {...state.clock, nowMs: fix.timeMs};
-    applyOutage(step);
-  }
-  state.filter = filter;
-  if (!fix) {
-    return;
-  }
-  if (relocationFix) {
-    relocateRunner(step, relocationFix);
-  }
-  updateSpeed(state, fix, relocationFix ?? previousFix);
-
-  if (state.mode === 'waitingForGps') {
+  if (state.mode === 'waitingForGps' || state.mode === 'resuming') {
     startSegment(step, fix.timeMs);
     recordFix(step, fix);
   } else if (state.mode === 'running') {
     recordFix(step, fix);
   } else if (state.mode === 'autoPaused') {
-    resumeOnRestart(step);
+    const restartFixes = findRestartFixes(state.recentFixes);
+    if (restartFixes) {
+      resumeAutomatically(step, restartFixes);
+    }
   }
+}
+
+export function applyFix(step: RunStep, rawFix: Fix): void {
+  const {state} = step;
+  const {filter, acceptedFix, relocationFix} = filterFix(
+    state.filter,
+    rawFix,
+    state.clock,
+  );
+  state.filter = filter;
+  if (!acceptedFix) {
+    return;
+  }
+  // A timestamp may lead the clock slightly.
+  const nowMs = Math.max(state.clock.nowMs, acceptedFix.timeMs);
+  state.clock = {...state.clock, nowMs};
+  state.lastDeliveryTimeMs = nowMs;
+  if (relocationFix) {
+    relocateRunner(step, relocationFix);
+  }
+  applyAcceptedFix(step, acceptedFix);
 }

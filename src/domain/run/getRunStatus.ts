@@ -7,7 +7,7 @@ import {
   getMsWithoutFix,
   getRunnerMeters,
   isInOutage,
-  OUTAGE_MS,
+  isStopConfirmed,
 } from './measurements';
 import {getProgress} from './progress';
 import {getBeepCount} from './signals';
@@ -18,20 +18,21 @@ import type {RunState} from './types';
 export const WEAK_GPS_MS = 15_000;
 
 function getPhase(state: RunState): RunPhase {
-  if (state.mode === 'finished') {
-    return 'paused';
+  switch (state.mode) {
+    case 'finished':
+      return 'paused';
+    case 'resuming':
+      // The next fix is normally under 1 s away, too soon for a notice.
+      return isInOutage(state) ? 'waitingForGps' : 'running';
+    default:
+      return isStopConfirmed(state) ? 'stopped' : state.mode;
   }
-  // One slow reading starts a stop; the phase waits for a second one, or for
-  // the smoothed speed, so that a stray reading does not flash on the screen.
-  const isStopped = state.stop && (state.isStationary || state.stop.slowMs > 0);
-  return isStopped ? 'stopped' : state.mode;
 }
 
 function getRaceStatus(state: RunState, runner: TrackPoint): RaceStatus | null {
   const {shadowTrack, plan, lastFixSeconds} = state;
   // Both distances belong to the last fix, but the Shadow moves in an outage.
-  const isFixStale = (runner.t - lastFixSeconds) * 1000 >= OUTAGE_MS;
-  const t = isFixStale ? runner.t : lastFixSeconds;
+  const t = isInOutage(state) ? runner.t : lastFixSeconds;
   const gapMeters = getGapMeters(state, {t, cumMeters: runner.cumMeters});
   if (!shadowTrack || gapMeters === null) {
     return null;
@@ -69,7 +70,7 @@ export function getRunStatus(state: RunState): RunStatus {
       ? getCurrentSpeed(state.recentPoints)
       : 0,
     isGpsWeak:
-      phase !== 'waitingForGps' && getMsWithoutFix(state) >= WEAK_GPS_MS,
+      state.mode !== 'waitingForGps' && getMsWithoutFix(state) >= WEAK_GPS_MS,
     race,
     progress: getProgress(state, runner, race && race.shadowMeters),
   };

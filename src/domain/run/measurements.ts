@@ -3,7 +3,7 @@ import {getShadowMeters} from '../track';
 import type {TrackPoint} from '../models';
 import type {RunSetup, RunState} from './types';
 
-export const OUTAGE_MS = 5000;
+const OUTAGE_MS = 5000;
 
 export function getMovingSeconds(
   state: RunState,
@@ -11,7 +11,7 @@ export function getMovingSeconds(
 ): number {
   return state.mode === 'running'
     ? (timeMs - state.movingTimeOriginMs) / 1000
-    : (state.lastSample?.t ?? 0);
+    : (state.pendingPause?.movingSeconds ?? state.lastSample?.t ?? 0);
 }
 
 /** The distance at sample precision, so that it equals the last `cumMeters`. */
@@ -19,14 +19,27 @@ export function getRunnerMeters(state: RunState): number {
   return roundMeters(state.odometer.meters);
 }
 
-/** The time since the last accepted fix, the start or the last resume. */
-export function getMsWithoutFix({filter, clock}: RunState): number {
-  const lastFixTimeMs = filter.lastAcceptedFix?.timeMs ?? -Infinity;
-  return clock.nowMs - Math.max(lastFixTimeMs, filter.earliestTimeMs);
+/** The time since the delivery of a fix, the start or the last resume. */
+export function getMsWithoutFix(state: RunState): number {
+  return state.clock.nowMs - state.lastDeliveryTimeMs;
 }
 
+/** A fix after exactly 5 s is in time, so that interval is not an outage. */
+export function isOutage(intervalMs: number): boolean {
+  return intervalMs > OUTAGE_MS;
+}
+
+/** True while the next fix is overdue by the clock. */
 export function isInOutage(state: RunState): boolean {
   return getMsWithoutFix(state) >= OUTAGE_MS;
+}
+
+/**
+ * One slow reading starts a stop, but may be noise. A second one, or the
+ * smoothed speed, confirms it.
+ */
+export function isStopConfirmed({stop, isStationary}: RunState): boolean {
+  return stop !== null && (isStationary || stop.slowMs > 0);
 }
 
 /**

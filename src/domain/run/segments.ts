@@ -1,19 +1,12 @@
-import {emitClosingSample} from './emitSamples';
+import {emitClosingSample, emitSample} from './emitSamples';
 import {getMovingSeconds} from './measurements';
+import {measureSample} from './measureSample';
 import {moveCountedPosition} from './odometer';
+import type {TimedFix} from './fixFilter';
 import type {RunStep} from './types';
 
-/** Starts moving time at `timeMs`. No distance joins it to earlier fixes. */
-export function startSegment({state, effects}: RunStep, timeMs: number): void {
-  const movingSeconds = getMovingSeconds(state);
-  state.mode = 'running';
-  state.movingTimeOriginMs = timeMs - Math.round(movingSeconds * 1000);
-  state.odometer = moveCountedPosition(state.odometer, null);
-  state.recentPoints = [];
-  state.negativeGapCount = 0;
-
+function emitStartCues({state, effects}: RunStep): void {
   if (state.lastSample) {
-    state.segmentIndex = state.lastSample.segmentIndex + 1;
     effects.push({kind: 'tone', tone: 'resume'});
     return;
   }
@@ -24,7 +17,25 @@ export function startSegment({state, effects}: RunStep, timeMs: number): void {
   }
 }
 
-function enterPause(step: RunStep, mode: 'paused' | 'autoPaused'): void {
+/** Starts moving time at `timeMs`. No distance joins it to earlier fixes. */
+export function startSegment(step: RunStep, timeMs: number): void {
+  const {state} = step;
+  // A manual resume has already emitted its tone.
+  if (state.mode !== 'resuming') {
+    emitStartCues(step);
+  }
+  const movingSeconds = getMovingSeconds(state);
+  state.mode = 'running';
+  state.movingTimeOriginMs = timeMs - Math.round(movingSeconds * 1000);
+  state.odometer = moveCountedPosition(state.odometer, null);
+  state.recentPoints = [];
+  state.negativeGapCount = 0;
+  if (state.lastSample) {
+    state.segmentIndex = state.lastSample.segmentIndex + 1;
+  }
+}
+
+export function enterPause(step: RunStep, mode: 'paused' | 'autoPaused'): void {
   // The closing sample may have reached the target.
   if (step.state.mode !== 'finished') {
     step.state.mode = mode;
@@ -32,33 +43,27 @@ function enterPause(step: RunStep, mode: 'paused' | 'autoPaused'): void {
   }
 }
 
-export function pauseManually(step: RunStep): void {
-  const {mode} = step.state;
-  if (mode === 'running' || mode === 'autoPaused') {
-    emitClosingSample(step);
-    enterPause(step, 'paused');
-  }
-}
-
-/** Backdates the pause to the first fix of the stop, which is `lastSample`. */
-export function pauseAutomatically(step: RunStep): void {
+/** Ends the segment at the first fix of the stop, which is `lastSample`. */
+export function closeSegmentAtStop(step: RunStep): void {
   const {state} = step;
   const stopStartSeconds = state.lastSample?.t ?? 0;
   state.pendingSamples = [];
   state.lastFixSeconds = stopStartSeconds;
   emitClosingSample(step, stopStartSeconds);
+}
+
+export function pauseAutomatically(step: RunStep): void {
+  closeSegmentAtStop(step);
   enterPause(step, 'autoPaused');
 }
 
-export function resumeManually(step: RunStep): void {
+/** Backdates the resume to the first of `restartFixes`, and records them. */
+export function resumeAutomatically(
+  step: RunStep,
+  restartFixes: readonly TimedFix[],
+): void {
   const {state} = step;
-  if (state.mode === 'paused' || state.mode === 'autoPaused') {
-    state.filter = {
-      ...state.filter,
-      earliestTimeMs: state.clock.nowMs,
-      outliers: [],
-    };
-    state.recentFixes = [];
-    startSegment(step, state.clock.nowMs);
-  }
+  startSegment(step, restartFixes[0].timeMs);
+  state.isStationary = false;
+  restartFixes.forEach(fix => emitSample(step, measureSample(state, fix)));
 }

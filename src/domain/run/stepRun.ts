@@ -1,9 +1,9 @@
 import {applyFix} from './applyFix';
 import {emitClosingSample, emitFinish} from './emitSamples';
-import {applyOutage} from './outage';
+import {pauseManually, resumeManually} from './manualPause';
+import {checkTimeTargetInOutage} from './outage';
 import {emitRaceCues} from './race';
 import {advanceRunClock} from './runClock';
-import {pauseManually, resumeManually} from './segments';
 import type {RunAction, RunEvent, RunState, RunStep} from './types';
 
 function applyAction(step: RunStep, action: RunAction): void {
@@ -34,8 +34,8 @@ export function stepRun(state: RunState, event: RunEvent): RunStep {
     state: {...state, clock: advanceRunClock(state.clock, event)},
     effects: [],
   };
-  applyOutage(step);
   applyAction(step, event);
+  checkTimeTargetInOutage(step);
   emitRaceCues(step);
   return step;
 }

@@ -1,3 +1,4 @@
+import {isOutage} from './measurements';
 import {
   getInstantSpeed,
   getSmoothedSpeed,
@@ -6,7 +7,7 @@ import {
 } from './speed';
 import type {TimedFix} from './fixFilter';
 
-const AUTO_PAUSE_MS = 10_000;
+export const AUTO_PAUSE_MS = 10_000;
 const MAX_STOP_MS = 2 * AUTO_PAUSE_MS;
 /**
  * A standing receiver often reports 0.5–1.0 m/s for a few seconds. Such speeds
@@ -25,12 +26,41 @@ export type StopUpdate =
   {verdict: 'moving'} | {verdict: 'pause'} | {verdict: 'pending'; stop: Stop};
 
 /** Uses the instant speed too, because the smoothed speed lags by seconds. */
-export function detectStop(recentFixes: readonly TimedFix[]): Stop | null {
-  const isSlow =
+export function isLastFixSlow(recentFixes: readonly TimedFix[]): boolean {
+  return (
     isBelowStopSpeed(getInstantSpeed(recentFixes)) ||
-    isBelowStopSpeed(getSmoothedSpeed(recentFixes));
+    isBelowStopSpeed(getSmoothedSpeed(recentFixes))
+  );
+}
+
+/** A stop that begins at the last of `recentFixes`. */
+export function detectStop(recentFixes: readonly TimedFix[]): Stop | null {
   const {timeMs} = recentFixes[recentFixes.length - 1];
-  return isSlow ? {startTimeMs: timeMs, slowMs: 0} : null;
+  return isLastFixSlow(recentFixes) ? {startTimeMs: timeMs, slowMs: 0} : null;
+}
+
+/**
+ * Without a reported speed, a stop shows only in the displacement that follows
+ * it, so it begins at the previous fix. The threshold is the resume speed,
+ * because a standing receiver often drifts faster than the stop speed.
+ */
+export function detectStopAtPreviousFix(
+  recentFixes: readonly TimedFix[],
+): Stop | null {
+  const fix = recentFixes[recentFixes.length - 1];
+  const earlierFixes = recentFixes.slice(0, -1);
+  const previousFix = earlierFixes.at(-1);
+  if (
+    !previousFix ||
+    fix.reportedSpeed !== null ||
+    isOutage(fix.timeMs - previousFix.timeMs)
+  ) {
+    return null;
+  }
+  const hasSlowedDown =
+    isAboveResumeSpeed(getSmoothedSpeed(earlierFixes)) &&
+    !isAboveResumeSpeed(getInstantSpeed(recentFixes));
+  return hasSlowedDown ? {startTimeMs: previousFix.timeMs, slowMs: 0} : null;
 }
 
 /** `recentFixes` ends with a new fix and the one before it, both in the stop. */

@@ -41,20 +41,37 @@ export type RunEffect =
   /** `result` is null when the run ended before its first accepted fix. */
   | {kind: 'finish'; result: RunResult | null};
 
+/** A manual pause whose segment has no closing sample yet. */
+export interface PendingPause {
+  timeMs: number;
+  movingSeconds: number;
+  /** The last fix that was recorded before the pause. */
+  lastFix: TimedFix;
+}
+
 /** Every field has a bounded size, apart from the constant Shadow track. */
 export interface RunState extends RunSetup {
-  mode: 'waitingForGps' | 'running' | 'autoPaused' | 'paused' | 'finished';
+  /** 'resuming' lasts from a manual resume until the next accepted fix. */
+  mode:
+    | 'waitingForGps'
+    | 'running'
+    | 'resuming'
+    | 'autoPaused'
+    | 'paused'
+    | 'finished';
   clock: RunClock;
   /** While running, moving time is run time minus this value. */
   movingTimeOriginMs: number;
   segmentIndex: number;
-  /** The last emitted sample. Unless running, its `t` is the moving time. */
+  /** The last emitted sample. */
   lastSample: Sample | null;
   /** The moving time of the last fix, at which the gap is measured. */
   lastFixSeconds: number;
 
   filter: FixFilter;
-  /** The accepted fixes of the last 10 s, for the speed. */
+  /** When the last accepted fix arrived, which can be after its timestamp. */
+  lastDeliveryTimeMs: number;
+  /** For the speed: the fixes of the last 10 s, or the last 3 after an outage. */
   recentFixes: readonly TimedFix[];
   /** Distance over the last 20 s, for the current pace. */
   recentPoints: readonly TrackPoint[];
@@ -66,6 +83,7 @@ export interface RunState extends RunSetup {
   stop: Stop | null;
   /** Emitted if `stop` is moving time, and dropped if it is a pause. */
   pendingSamples: readonly Sample[];
+  pendingPause: PendingPause | null;
 
   negativeGapCount: number;
   signals: SignalState;
