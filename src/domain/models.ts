@@ -144,11 +144,13 @@ export interface ShadowRecord {
   track: Sample[];
 }
 
-/** The saved part of a run that has not finished. */
+/** The saved part of a run whose record has not been committed. */
 export interface RunCheckpoint {
   header: RunHeader;
-  state: 'recording' | 'paused';
+  state: 'recording' | 'paused' | 'finished';
   samples: Sample[];
+  /** Present once every sample of a finished run is stored. */
+  result?: RunResult;
 }
 
 export interface Settings {

@@ -1,9 +1,19 @@
 import * as v from 'valibot';
-import type {RunCheckpoint, RunHeader, Sample} from '../domain/models';
+import type {
+  RunCheckpoint,
+  RunHeader,
+  RunResult,
+  Sample,
+} from '../domain/models';
 import type {Database, Transaction} from './createDatabase';
 import {CHECKPOINT_CHUNK_PREFIX, CHECKPOINT_INDEX_KEY} from './keys';
 import {encodeSamples} from './sampleCodec';
-import {idSchema, runHeaderSchema, samplesSchema} from './schemas';
+import {
+  idSchema,
+  runHeaderSchema,
+  runResultSchema,
+  samplesSchema,
+} from './schemas';
 
 /** Keeps each write under 4,096 bytes, whatever the samples' values. */
 const MAX_SAMPLES_PER_CHUNK = 40;
@@ -13,8 +23,9 @@ const indexSchema = v.array(idSchema);
 /** Each chunk repeats the header, so any one of them can be lost. */
 const chunkSchema = v.object({
   header: runHeaderSchema,
-  state: v.picklist(['recording', 'paused']),
+  state: v.picklist(['recording', 'paused', 'finished']),
   samples: samplesSchema,
+  result: v.optional(runResultSchema),
 });
 
 interface WritePosition {
@@ -31,6 +42,7 @@ export interface CheckpointTable {
     header: RunHeader,
     state: RunCheckpoint['state'],
     samples: readonly Sample[],
+    result?: RunResult,
   ): Promise<void>;
   /** Later writes for `runId` are ignored: they would revive a finished run. */
   stageRemoval(transaction: Transaction, runId: string): Promise<void>;
@@ -113,6 +125,7 @@ export function createCheckpointTable(database: Database): CheckpointTable {
     header: RunHeader,
     state: RunCheckpoint['state'],
     samples: readonly Sample[],
+    result?: RunResult,
   ): Promise<void> {
     if (removedRunIds.has(header.id)) {
       return;
@@ -121,17 +134,19 @@ export function createCheckpointTable(database: Database): CheckpointTable {
       chunkIndex: 0,
       sampleIndex: 0,
     };
-    // A change of `state` needs a chunk even when there is no new sample.
+    // A change of `state` or a `result` needs a chunk even when there is no new sample.
     do {
       const chunkSamples = samples.slice(
         sampleIndex,
         sampleIndex + MAX_SAMPLES_PER_CHUNK,
       );
+      const isLastChunk = sampleIndex + chunkSamples.length >= samples.length;
       await database.runTransaction(transaction => {
         transaction.setValue(getChunkPrefix(header.id) + chunkIndex, {
           header: v.parse(runHeaderSchema, header),
           state,
           samples: encodeSamples(chunkSamples),
+          result: isLastChunk ? result : undefined,
         });
         if (!runIds.includes(header.id)) {
           stageIndex(transaction, [...runIds, header.id]);

@@ -71,9 +71,9 @@ export function createRepository(
 
   function createCheckpointWriter(header: RunHeader): CheckpointWriter {
     return {
-      writeCheckpoint: (state, samples) =>
+      writeCheckpoint: (state, samples, result) =>
         enqueueAccess(({checkpoints}) =>
-          checkpoints.writeCheckpoint(header, state, samples),
+          checkpoints.writeCheckpoint(header, state, samples, result),
         ),
     };
   }

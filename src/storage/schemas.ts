@@ -44,12 +44,16 @@ export const runHeaderSchema = v.object({
   autoPause: v.boolean(),
 });
 
-export const runSummarySchema = v.object({
-  ...runHeaderSchema.entries,
+export const runResultSchema = v.object({
   outcome: v.picklist(OUTCOMES),
   distanceMeters: nonNegativeSchema,
   movingSeconds: nonNegativeSchema,
   finalGapMeters: v.nullable(numberSchema),
+});
+
+export const runSummarySchema = v.object({
+  ...runHeaderSchema.entries,
+  ...runResultSchema.entries,
   name: v.nullable(v.string()),
   source: v.picklist(['recorded', 'imported']),
   endedAt: timestampSchema,

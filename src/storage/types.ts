@@ -4,6 +4,7 @@ import type {
   RunCheckpoint,
   RunHeader,
   RunRecord,
+  RunResult,
   RunSummary,
   Sample,
   Settings,
@@ -32,10 +33,12 @@ export interface CheckpointWriter {
   /**
    * Writes `state` and the samples that are not yet stored. `samples` is the
    * whole run. After a rejection, the next call writes what is missing.
+   * The `result` of a finished run is stored with its last sample.
    */
   writeCheckpoint(
     state: RunCheckpoint['state'],
     samples: readonly Sample[],
+    result?: RunResult,
   ): Promise<void>;
 }
 
@@ -79,7 +82,7 @@ export interface Repository {
 
   /** Continues the checkpoint if `loadCheckpoints` returned one for the run. */
   createCheckpointWriter(header: RunHeader): CheckpointWriter;
-  /** The runs that an earlier process left unfinished, newest first. */
+  /** The runs that an earlier process did not commit, newest first. */
   loadCheckpoints(): Promise<RunCheckpoint[]>;
   deleteCheckpoint(runId: string): Promise<void>;
 

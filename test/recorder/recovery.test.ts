@@ -1,4 +1,4 @@
-import {SHADOW_TRACK_PREFIX} from '../../src/storage/keys';
+import {RUN_SUMMARY_PREFIX, SHADOW_TRACK_PREFIX} from '../../src/storage/keys';
 import {failWrites, launchRecorder} from './launchRecorder';
 
 /** A new process after a race was killed at 20 s and 60 m. */
@@ -114,4 +114,43 @@ test('offers an older unfinished run after the newest one', async () => {
   const app = await secondApp.relaunchRecorder();
   await app.recorder.discardRecoverableRun();
   expect(app.getRecoverableRun()?.movingSeconds).toBe(20);
+});
+
+describe('a lost race whose final write failed', () => {
+  async function loseRace() {
+    const app = await launchRecorder();
+    await app.startRace();
+    app.keyValueStore.setInterceptor(({method, keys}) => {
+      if (
+        method === 'setMany' &&
+        keys.some(key => key.startsWith(RUN_SUMMARY_PREFIX))
+      ) {
+        throw new Error('Disk full');
+      }
+    });
+    await app.moveRunner(32, 2.5);
+    return app;
+  }
+
+  test('is committed as a loss at the next launch', async () => {
+    const app = await (await loseRace()).relaunchRecorder();
+    expect(app.getRuns()).toMatchObject([
+      {outcome: 'loss', distanceMeters: 80, movingSeconds: 32},
+    ]);
+    expect(app.getShadow()).toMatchObject({wins: 0, losses: 1});
+  });
+
+  test('is not offered for recovery', async () => {
+    const app = await (await loseRace()).relaunchRecorder();
+    expect(app.getRecoverableRun()).toBeNull();
+  });
+
+  test('stays a loss after its Shadow is deleted', async () => {
+    const firstApp = await loseRace();
+    await firstApp.repository.deleteShadow('shadow-1');
+    const app = await firstApp.relaunchRecorder();
+    expect(app.getRuns()).toMatchObject([
+      {outcome: 'loss', shadowId: 'shadow-1'},
+    ]);
+  });
 });

@@ -1,3 +1,4 @@
+import {buildFix} from '../run/createRunDriver';
 import {
   failWrites,
   FREE_PLAN,
@@ -116,6 +117,38 @@ test('stops the watch when the last cue has ended', async () => {
   expect(app.location.isWatching()).toBe(true);
   await app.clock.advanceTime(1);
   expect(app.location.isWatching()).toBe(false);
+});
+
+test('stops the watch only after the lock screen is cleared', async () => {
+  const app = await launchRecorder();
+  await app.startRun();
+  jest
+    .spyOn(app.progressSurface, 'clearProgress')
+    .mockImplementation(
+      () => new Promise(resolve => app.clock.startTimer(10_000, resolve)),
+    );
+  await app.recorder.finishRun();
+  await app.clock.advanceTime(9999);
+  expect(app.location.isWatching()).toBe(true);
+  await app.clock.advanceTime(1);
+  expect(app.location.isWatching()).toBe(false);
+});
+
+test('applies queued fixes before the first tick after a suspension', async () => {
+  const app = await launchRecorder();
+  await app.startRun({...FREE_PLAN, endMode: 'time', targetSeconds: 60});
+  const {clock} = app;
+  const startMs = clock.getWallTimeMs();
+  const {getMonotonicTimeMs} = clock;
+  // Both clocks advance by 70 s while no timer fires.
+  clock.getMonotonicTimeMs = () => getMonotonicTimeMs() + 70_000;
+  clock.jumpWallTime(70_000);
+  await clock.advanceTime(1000);
+  for (let second = 1; second <= 70; second += 1) {
+    app.location.emitFix(buildFix(startMs + second * 1000, second * 3, 3));
+  }
+  await clock.flushPromises();
+  expect(app.getRuns()).toMatchObject([{distanceMeters: 180}]);
 });
 
 test('finishes with an unsaved run when the final write fails', async () => {

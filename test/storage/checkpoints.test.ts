@@ -33,6 +33,23 @@ test('recovers the header, the last state and all samples', async () => {
   ]);
 });
 
+test('stores a result only with the last chunk of a backlog', async () => {
+  const device = await launchDevice();
+  const writer = await writeSamples(device, []);
+  const result = {
+    outcome: 'loss',
+    distanceMeters: 150,
+    movingSeconds: 49,
+    finalGapMeters: -2,
+  } as const;
+  await writer.writeCheckpoint('finished', samples.slice(0, 50), result);
+  expect((await loadAfterRelaunch(device))[0].result).toEqual(result);
+
+  device.storage.entries.delete('checkpointChunk/run-1/1');
+
+  expect((await loadAfterRelaunch(device))[0].result).toBeUndefined();
+});
+
 test('recovers a run that was killed twice as one run', async () => {
   const first = await launchDevice();
   await writeSamples(first, [10, 20]);

@@ -76,7 +76,7 @@ test('reads the track of a pace Shadow', async () => {
   });
 });
 
-test('reads the checkpoint', async () => {
+test('reads the checkpoints', async () => {
   const {repository} = await launchDevice(entries);
 
   expect(await repository.loadCheckpoints()).toMatchObject([
@@ -84,6 +84,11 @@ test('reads the checkpoint', async () => {
       header: {id: 'active-run'},
       state: 'paused',
       samples: [{t: 0}, {t: 1}, {t: 2}, {t: 3, cumMeters: 9}],
+    },
+    {
+      header: {id: 'finished-run'},
+      state: 'finished',
+      result: {outcome: 'free', distanceMeters: 3, movingSeconds: 1},
     },
   ]);
 });

@@ -1,6 +1,7 @@
 import {EMPTY_LIVE_ROUTE} from '../../domain/route';
 import {createRunState} from '../../domain/run/createRunState';
 import {getRunStatus} from '../../domain/run/getRunStatus';
+import {isOutage} from '../../domain/run/measurements';
 import {stepRun} from '../../domain/run/stepRun';
 import {hasPosition} from '../../domain/samples';
 import {getPositionAtMeters} from '../../domain/track';
@@ -24,6 +25,12 @@ import type {RecorderDependencies, ResumedRun} from './types';
 
 const TICK_MS = 1000;
 
+export interface FinishedRun {
+  /** The write of the checkpoint that holds the result. Never rejects. */
+  checkpointWrite: Promise<void>;
+  record: Incremental<RunRecord>;
+}
+
 export interface RecordingOptions {
   plan: RunPlan;
   shadow: ShadowRecord | null;
@@ -31,8 +38,8 @@ export interface RecordingOptions {
   checkpoint: ResumedRun | null;
   lockScreen: LockScreen;
   onChange(): void;
-  /** `record` is null when the run ended before its first accepted fix. */
-  onFinish(record: Incremental<RunRecord> | null): void;
+  /** `run` is null when the run ended before its first accepted fix. */
+  onFinish(run: FinishedRun | null): void;
 }
 
 /** One run from the end of its countdown: feeds `stepRun`, applies its effects. */
@@ -95,26 +102,43 @@ export function createRecording(
     cancelTick?.();
   }
 
+  function applyTick(): void {
+    applyAction({kind: 'tick'});
+  }
+
   /** Ticks fall on whole seconds of moving time, so the display steps evenly. */
   function scheduleTick(): void {
     const elapsedMs =
       state.mode === 'running'
         ? Math.round(status.movingSeconds * 1000) % TICK_MS
         : 0;
-    cancelTick = clock.startTimer(TICK_MS - elapsedMs, () =>
-      applyAction({kind: 'tick'}),
-    );
+    const scheduledTimeMs = clock.getMonotonicTimeMs();
+    cancelTick = clock.startTimer(TICK_MS - elapsedMs, () => {
+      // After a suspension, queued fixes go first, or it would be an outage.
+      if (isOutage(clock.getMonotonicTimeMs() - scheduledTimeMs)) {
+        cancelTick = clock.startTimer(TICK_MS, applyTick);
+      } else {
+        applyTick();
+      }
+    });
   }
 
-  function createRecord(
-    result: RunResult | null,
-  ): Incremental<RunRecord> | null {
+  function finishLog(result: RunResult | null): FinishedRun | null {
     if (!log || !result) {
       return null;
     }
     const {header, samples} = log;
     const wallTimeMs = clock.getWallTimeMs();
-    return createFinishedRecord({header, result, samples, shadow, wallTimeMs});
+    return {
+      checkpointWrite: log.writeCheckpoint('finished', result),
+      record: createFinishedRecord({
+        header,
+        result,
+        samples,
+        shadow,
+        wallTimeMs,
+      }),
+    };
   }
 
   function applyAction(action: RunAction): void {
@@ -140,7 +164,7 @@ export function createRecording(
 
     const finish = effects.find(effect => effect.kind === 'finish');
     if (finish) {
-      options.onFinish(createRecord(finish.result));
+      options.onFinish(finishLog(finish.result));
       return;
     }
 

@@ -3,6 +3,7 @@ import type {
   Route,
   RunCheckpoint,
   RunHeader,
+  RunResult,
   Sample,
 } from '../../domain/models';
 import type {Repository} from '../../storage/types';
@@ -20,7 +21,10 @@ export interface RunLog {
   /** True from a failed checkpoint until the next successful one. */
   hasWriteFailed(): boolean;
   /** Never rejects. */
-  writeCheckpoint(state: RunCheckpoint['state']): Promise<void>;
+  writeCheckpoint(
+    state: RunCheckpoint['state'],
+    result?: RunResult,
+  ): Promise<void>;
 }
 
 export function createRunLog(
@@ -47,10 +51,10 @@ export function createRunLog(
       liveRoute = extendLiveRoute(liveRoute, sample);
     },
 
-    async writeCheckpoint(state) {
+    async writeCheckpoint(state, result) {
       submittedSampleCount = samples.length;
       try {
-        await writer.writeCheckpoint(state, samples);
+        await writer.writeCheckpoint(state, samples, result);
         hasWriteFailed = false;
       } catch {
         hasWriteFailed = true;

@@ -8,6 +8,7 @@ import {createRecording} from './createRecording';
 import {playCues} from './playCues';
 import {readClock} from './readClock';
 import {
+  commitFinishedCheckpoints,
   describeCheckpoint,
   finishRecoveredRun,
   loadRecoveredRun,
@@ -22,7 +23,7 @@ import type {
 } from '../../domain/models';
 import type {Unsubscribe} from '../../services/types';
 import type {RecorderSession, RecorderState, RunRecorder} from '../types';
-import type {Recording, RecordingOptions} from './createRecording';
+import type {FinishedRun, Recording, RecordingOptions} from './createRecording';
 import type {RecorderDependencies, ResumedRun} from './types';
 
 interface SessionOptions {
@@ -96,14 +97,23 @@ export function createRunRecorder(
     }
   }
 
-  function endSession(record: Incremental<RunRecord> | null): void {
+  async function saveFinishedRun(run: FinishedRun | null): Promise<void> {
+    if (run) {
+      await run.checkpointWrite;
+    }
+    await commitRecord(run && run.record);
+  }
+
+  function endSession(run: FinishedRun | null): void {
     const unsubscribe = unsubscribeFromFixes;
     recording = null;
-    progressSurface.clearProgress();
-    finalWrite = commitRecord(record);
+    const progressRemoval = progressSurface.clearProgress();
+    finalWrite = saveFinishedRun(run);
     // Only the watch keeps a locked phone's process running. The next run has
     // its own subscription, so it can start before this one is released.
-    finalWrite.then(() => audioQueue.waitUntilIdle()).then(unsubscribe);
+    Promise.all([finalWrite, progressRemoval])
+      .then(() => audioQueue.waitUntilIdle())
+      .then(unsubscribe);
   }
 
   function beginRecording(
@@ -182,7 +192,10 @@ export function createRunRecorder(
       if (session.phase === 'idle') {
         progressSurface.clearProgress();
         const stored = await repository.loadCheckpoints();
-        setCheckpoints(stored.filter(({samples}) => samples.length > 0));
+        await commitFinishedCheckpoints(dependencies, stored);
+        setCheckpoints(
+          stored.filter(({samples, result}) => !result && samples.length > 0),
+        );
       }
     },
 

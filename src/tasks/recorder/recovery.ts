@@ -1,12 +1,14 @@
 import {getEndSeconds, getTotalMeters} from '../../domain/analysis/trackEnd';
 import {createRunState} from '../../domain/run/createRunState';
 import {stepRun} from '../../domain/run/stepRun';
+import {runInTimeSlices} from '../../services/runInTimeSlices';
 import {createFinishedRecord} from './createFinishedRecord';
 import type {Incremental} from '../../domain/incremental';
 import type {RunCheckpoint, RunRecord, ShadowRecord} from '../../domain/models';
 import type {ClockReading} from '../../domain/run/runClock';
 import type {Repository} from '../../storage/types';
 import type {RecoverableRun} from '../types';
+import type {RecorderDependencies} from './types';
 
 export interface RecoveredRun {
   checkpoint: RunCheckpoint;
@@ -25,6 +27,24 @@ export function describeCheckpoint({
     distanceMeters: getTotalMeters(samples),
     movingSeconds: getEndSeconds(samples),
   };
+}
+
+/** Commits each run that finished in an earlier process, with its result. */
+export async function commitFinishedCheckpoints(
+  {repository, services}: RecorderDependencies,
+  checkpoints: readonly RunCheckpoint[],
+): Promise<void> {
+  for (const {header, samples, result} of checkpoints) {
+    if (result) {
+      const {shadowId} = header;
+      const shadow = shadowId ? await repository.loadShadow(shadowId) : null;
+      const record = await runInTimeSlices(
+        createFinishedRecord({header, result, samples, shadow}),
+        services.clock,
+      );
+      await repository.commitFinishedRun(record);
+    }
+  }
 }
 
 /** A race whose Shadow is deleted or unreadable continues as a free run. */
