@@ -39,16 +39,18 @@ export function UnsavedRunBanner(): ReactNode {
   );
 }
 
-/** Reports damage when it is found, wherever the runner is. History keeps a banner. */
+/** Reports damage found at launch. Later finds are reported where they occur. */
 export function useUnreadableRecordsToast(): void {
-  const hasUnreadableRecord = useRepositoryState(
-    state => state.unreadableRecordCount > 0,
-  );
+  const {repository} = useTasks();
+  const isLoadingRuns = useRepositoryState(state => state.isLoadingRuns);
   useEffect(() => {
-    if (hasUnreadableRecord) {
+    if (
+      !isLoadingRuns &&
+      repository.store.getState().unreadableRecordCount > 0
+    ) {
       showErrorToast('Some saved data is damaged');
     }
-  }, [hasUnreadableRecord]);
+  }, [isLoadingRuns, repository]);
 }
 
 export function UnreadableRecordsBanner(): ReactNode {

@@ -70,7 +70,8 @@ test('a 2 min target ends the run at 2:00 of moving time, without the pause', as
   await pressControls('Pause');
   await app.moveRunnerWhileLocked(45, 0);
   await pressControls('Resume');
-  await app.emitFix();
+  // Moving time restarts at the first fix after Resume.
+  await app.moveRunner(1);
   await app.moveRunnerWhileLocked(59);
   expect(screen.getByRole('timer', {name: 'Time 1:59'})).toBeOnTheScreen();
   await app.moveRunner(1);
