@@ -29,7 +29,6 @@ async function importActivityFile(filePath: string): Promise<ReplayedRun> {
   try {
     const {summary, samples} = await readActivity(
       {
-        name: path.basename(filePath),
         sizeBytes: (await handle.stat()).size,
         async readBytes(offset, length) {
           const bytes = new Uint8Array(length);
@@ -37,7 +36,7 @@ async function importActivityFile(filePath: string): Promise<ReplayedRun> {
           return bytes.subarray(0, bytesRead);
         },
       },
-      {runId: 'replay', getUtcOffsetMinutes: systemClock.getUtcOffsetMinutes},
+      {runId: 'replay', clock: systemClock},
     );
     return {result: summary, samples};
   } finally {

@@ -1,3 +1,4 @@
+import {MAX_ROUNDING_ERROR_METERS} from './analysis/precision';
 import {convertMetersToTenths} from './targets';
 import {METERS_PER_UNIT} from './units';
 import type {Units} from './models';
@@ -36,8 +37,8 @@ export function formatDistance(
   decimalCount = 2,
 ): string {
   const scale = 10 ** decimalCount;
-  // 5 mm covers the rounding of a stored distance, such as 1 mi as 1609.34 m.
-  const distance = (Math.max(0, meters) + 0.005) / METERS_PER_UNIT[units];
+  const distance =
+    (Math.max(0, meters) + MAX_ROUNDING_ERROR_METERS) / METERS_PER_UNIT[units];
   return (Math.floor(distance * scale) / scale).toFixed(decimalCount);
 }
 
@@ -50,7 +51,7 @@ export function formatDistanceWithUnit(
   return `${formatDistance(meters, units, decimalCount)} ${units}`;
 }
 
-/** Time per km or mile, "5:31"; `UNKNOWN_TIME` when there is no movement. */
+/** Time per km or mile, "5:31"; `UNKNOWN_TIME` unless it is under an hour. */
 export function formatPace(
   meters: number,
   seconds: number,
@@ -62,7 +63,7 @@ export function formatPace(
     : UNKNOWN_TIME;
 }
 
-/** As `formatPace`, but unknown over the first metres, where it is only noise. */
+/** As `formatPace`, but unknown for a distance that is mostly GPS noise. */
 export function formatAveragePace(
   meters: number,
   seconds: number,

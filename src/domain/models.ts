@@ -40,7 +40,7 @@ export interface Sample extends TrackPoint {
   lon: number | null;
   /** Horizontal accuracy in metres; 0 when unknown. */
   accuracy: number;
-  /** Increases at each pause. No route line joins two segments. */
+  /** Increases at a pause, recovery or position jump. No line joins segments. */
   segmentIndex: number;
 }
 
@@ -54,7 +54,9 @@ export interface RunPlan {
   targetSeconds: number | null;
   /** Non-null only when `endMode` is 'distance'. */
   targetMeters: number | null;
+  /** Null in a free run. The Shadow may have been deleted since. */
   shadowId: string | null;
+  /** The head start: the moving time at which the Shadow starts. */
   shadowDelaySeconds: number;
   autoPause: boolean;
 }
@@ -64,7 +66,7 @@ export interface RunHeader extends RunPlan {
   id: string;
   /** ISO 8601, UTC. */
   startedAt: string;
-  /** Minutes east of UTC at the place and time of the start. */
+  /** Minutes east of UTC in the time zone of the start. */
   utcOffsetMinutes: number;
 }
 
@@ -73,6 +75,7 @@ export interface RunResult {
   outcome: Outcome;
   distanceMeters: number;
   movingSeconds: number;
+  /** Positive when the runner is ahead; null in a free run. */
   finalGapMeters: number | null;
 }
 
@@ -91,8 +94,12 @@ export interface RunSummary extends RunHeader, RunResult {
   endedAt: string;
   /** ISO 8601 time of the last edit; a restore keeps the newer copy. */
   updatedAt: string;
+  /** Null in a free run, or when the Shadow was unreadable at the commit. */
   comparison: RaceComparison | null;
-  /** Fastest stretch for each covered best distance, keyed by whole metres. */
+  /**
+   * The fastest time for each covered best distance, keyed by whole metres.
+   * Empty for an imported sport that is not done on foot.
+   */
   fastestSecondsByDistance: Record<string, number>;
   /** Encoded outline of the route; null when the run has no route. */
   thumbnail: string | null;
@@ -107,7 +114,7 @@ export interface GapPoint {
 export interface RaceAnalysis {
   /** A bounded number of points, in order of distance. */
   gapSeries: GapPoint[];
-  /** The smallest lead once the race is under way; null for a loss. */
+  /** The smallest gap after the start; null for a loss or a very short race. */
   closestPoint: GapPoint | null;
   /** The runner's distance where the Shadow passed; null for a win. */
   passedAtMeters: number | null;
@@ -128,9 +135,10 @@ export interface ShadowSummary {
   /** Null for a pace Shadow, which has no recorded run. */
   sourceRunId: string | null;
   totalMeters: number;
+  /** The first moving time at `totalMeters`. */
   totalSeconds: number;
   createdAt: string;
-  /** ISO 8601 time of the last edit; a restore keeps the newer copy. */
+  /** ISO 8601 time of the last edit, not of a race; a restore keeps the newer. */
   updatedAt: string;
   /** The runner's wins and losses against this Shadow. */
   wins: number;
@@ -140,7 +148,7 @@ export interface ShadowSummary {
 
 export interface ShadowRecord {
   summary: ShadowSummary;
-  /** A copy of the source run's samples. */
+  /** A copy of the source run's samples, or the two ends of a pace Shadow. */
   track: Sample[];
 }
 

@@ -2,7 +2,8 @@ import {wrapLongitude} from './geo';
 import {hasPosition} from './samples';
 import type {Position, Sample, TrackPoint} from './models';
 
-const ORIGIN: TrackPoint = {t: 0, cumMeters: 0};
+/** Every track starts here, also when its first point is later. */
+export const TRACK_ORIGIN: TrackPoint = {t: 0, cumMeters: 0};
 
 /** Index of the first point with `point[key] >= value`, or `track.length`. */
 function findLowerBound(
@@ -32,6 +33,18 @@ export function interpolateValue(
   return from + (to - from) * fraction;
 }
 
+/** As `interpolateValue`, by the shorter path across the antimeridian. */
+export function interpolatePosition(
+  from: Position,
+  to: Position,
+  fraction: number,
+): Position {
+  return {
+    lat: interpolateValue(from.lat, to.lat, fraction),
+    lon: wrapLongitude(from.lon + wrapLongitude(to.lon - from.lon) * fraction),
+  };
+}
+
 /** Where `value` lies between `from` (0) and `to` (1); 1 when they are equal. */
 export function getFraction(from: number, to: number, value: number): number {
   return to === from ? 1 : (value - from) / (to - from);
@@ -56,7 +69,7 @@ export function getMetersAtSeconds(
     return 0;
   }
   const index = findLowerBound(track, 't', seconds);
-  const before = track[index - 1] ?? ORIGIN;
+  const before = track[index - 1] ?? TRACK_ORIGIN;
   const after = track[index] ?? before;
   const fraction = getFraction(before.t, after.t, seconds);
   return interpolateValue(before.cumMeters, after.cumMeters, fraction);
@@ -73,7 +86,11 @@ export function getSecondsAtMeters(
   const index = findLowerBound(track, 'cumMeters', meters);
   return index === track.length
     ? null
-    : getCrossingSeconds(track[index - 1] ?? ORIGIN, track[index], meters);
+    : getCrossingSeconds(
+        track[index - 1] ?? TRACK_ORIGIN,
+        track[index],
+        meters,
+      );
 }
 
 /** The position at a distance along the samples; null beyond their end. */
@@ -88,12 +105,7 @@ export function getPositionAtMeters(
     return null;
   }
   const fraction = getFraction(before.cumMeters, after.cumMeters, meters);
-  return {
-    lat: interpolateValue(before.lat, after.lat, fraction),
-    lon: wrapLongitude(
-      before.lon + wrapLongitude(after.lon - before.lon) * fraction,
-    ),
-  };
+  return interpolatePosition(before, after, fraction);
 }
 
 /** The Shadow's distance at the runner's moving time, after the head start. */

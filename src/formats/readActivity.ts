@@ -1,4 +1,3 @@
-import {runToCompletion} from '../domain/incremental';
 import {normalizeName} from '../domain/names';
 import {createRunRecordIncrementally} from '../domain/runRecord';
 import {runInTimeSlices} from '../services/runInTimeSlices';
@@ -7,38 +6,28 @@ import {isNonFootSport} from './activity/sports';
 import {ImportError} from './ImportError';
 import {BYTES_PER_MEGABYTE, MAX_ACTIVITY_FILE_MEGABYTES} from './limits';
 import {createActivityReader} from './readers/createActivityReader';
-import type {Incremental} from '../domain/incremental';
 import type {RunRecord} from '../domain/models';
 import type {SliceClock} from '../services/runInTimeSlices';
-import type {PickedFile} from '../services/types';
+import type {Clock, PickedFile} from '../services/types';
 import type {Activity} from './activity/types';
 
 /** Small enough that parsing one chunk does not block the UI noticeably. */
 const CHUNK_BYTES = 128 * 1024;
-/** The share of the progress that reading the chunks stands for. */
+/** The reported progress after the last chunk, and after the track is built. */
 const READ_PROGRESS_FRACTION = 0.8;
 const TRACK_PROGRESS_FRACTION = 0.9;
 const MAX_UTC_OFFSET_MINUTES = 14 * 60;
 
-type ActivityFile = Pick<PickedFile, 'name' | 'sizeBytes' | 'readBytes'>;
+type ActivityFile = Pick<PickedFile, 'sizeBytes' | 'readBytes'>;
+
+export type ImportClock = SliceClock & Pick<Clock, 'getUtcOffsetMinutes'>;
 
 export interface ReadActivityOptions {
   runId: string;
-  /** Used when the file states no UTC offset. */
-  getUtcOffsetMinutes(wallTimeMs: number): number;
-  /** Awaited between pieces of work. Reject to cancel the read. */
+  /** Its UTC offset applies when the file states none. */
+  clock: ImportClock;
+  /** Awaited after each chunk and stage. Reject to cancel the read. */
   onProgress?(fraction: number): Promise<void>;
-  /** With a clock, the passes over the points yield to the UI. */
-  clock?: SliceClock;
-}
-
-async function runComputation<Result>(
-  computation: Incremental<Result>,
-  {clock}: ReadActivityOptions,
-): Promise<Result> {
-  return clock
-    ? runInTimeSlices(computation, clock)
-    : runToCompletion(computation);
 }
 
 async function parseFile(
@@ -91,9 +80,9 @@ export async function readActivity(
     throw new ImportError('empty_file');
   }
   const activity = await parseFile(file, options);
-  const {samples, startMs, endMs} = await runComputation(
+  const {samples, startMs, endMs} = await runInTimeSlices(
     buildTrackIncrementally(activity),
-    options,
+    options.clock,
   );
   await options.onProgress?.(TRACK_PROGRESS_FRACTION);
 
@@ -104,7 +93,7 @@ export async function readActivity(
       startedAt: new Date(startMs).toISOString(),
       utcOffsetMinutes: isValidUtcOffset(activity.utcOffsetMinutes)
         ? activity.utcOffsetMinutes
-        : options.getUtcOffsetMinutes(startMs),
+        : options.clock.getUtcOffsetMinutes(startMs),
       endMode: 'manual',
       targetSeconds: null,
       targetMeters: null,
@@ -124,7 +113,7 @@ export async function readActivity(
     endedAt: new Date(endMs).toISOString(),
     shadowTrack: null,
   });
-  const record = await runComputation(recordComputation, options);
+  const record = await runInTimeSlices(recordComputation, options.clock);
   return activity.sports.some(isNonFootSport)
     ? omitFastestStretches(record)
     : record;

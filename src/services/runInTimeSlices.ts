@@ -6,17 +6,34 @@ const TIME_SLICE_MS = 20;
 
 export type SliceClock = Pick<Clock, 'getMonotonicTimeMs' | 'yieldToEventLoop'>;
 
+/** The time that work has held the JavaScript thread since its last yield. */
+export interface TimeSlice {
+  isExpired(): boolean;
+  /** Yields to the UI, then restarts the slice. */
+  yieldAndRestart(): Promise<void>;
+}
+
+export function startTimeSlice(clock: SliceClock): TimeSlice {
+  let startMs = clock.getMonotonicTimeMs();
+  return {
+    isExpired: () => clock.getMonotonicTimeMs() - startMs >= TIME_SLICE_MS,
+    async yieldAndRestart() {
+      await clock.yieldToEventLoop();
+      startMs = clock.getMonotonicTimeMs();
+    },
+  };
+}
+
 /** Yields to the UI after each time slice. A short computation never waits. */
 export async function runInTimeSlices<Result>(
   computation: Incremental<Result>,
   clock: SliceClock,
 ): Promise<Result> {
-  let sliceStartMs = clock.getMonotonicTimeMs();
+  const timeSlice = startTimeSlice(clock);
   let step = computation.next();
   while (!step.done) {
-    if (clock.getMonotonicTimeMs() - sliceStartMs >= TIME_SLICE_MS) {
-      await clock.yieldToEventLoop();
-      sliceStartMs = clock.getMonotonicTimeMs();
+    if (timeSlice.isExpired()) {
+      await timeSlice.yieldAndRestart();
     }
     step = computation.next();
   }

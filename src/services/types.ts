@@ -7,7 +7,7 @@ export type Unsubscribe = () => void;
 export interface Clock {
   /** Milliseconds since the Unix epoch. Jumps when the system clock is set. */
   getWallTimeMs(): number;
-  /** Milliseconds since an arbitrary origin. Never jumps. */
+  /** Milliseconds since an arbitrary origin. Never jumps, and includes sleep. */
   getMonotonicTimeMs(): number;
   /** Minutes east of UTC in the device's time zone at `wallTimeMs`. */
   getUtcOffsetMinutes(wallTimeMs: number): number;
@@ -55,7 +55,7 @@ export interface Permissions {
 
 /**
  * Plays one sound at a time while ducking other audio. The two play methods
- * resolve when the sound ends or is stopped, and reject when it cannot start.
+ * resolve when the sound ends or is stopped, and reject when playback fails.
  */
 export interface AudioOutput {
   playFile(fileName: string, volume: number): Promise<void>;

@@ -2,16 +2,16 @@ import * as v from 'valibot';
 import type {RunRecord, RunSummary, Sample} from '../domain/models';
 import {
   listRuns,
+  listUnsavedRuns,
   type StorageContext,
   type Tables,
 } from './createStorageContext';
-import {isSameActivity, MAX_START_DIFFERENCE_MS} from './isSameActivity';
-import {SETTINGS_KEY} from './keys';
+import {findStoredDuplicates} from './duplicateRuns';
 import {addRace, mergeTallies, type ShadowTally} from './shadowRaces';
 import {
-  flattenSettings,
   mergeSettings,
   portableSettingsSchema,
+  stageSettings,
   type PortableSettings,
 } from './storedSettings';
 import {isNewer} from './timestamps';
@@ -58,15 +58,14 @@ export function createBackupMethods(context: StorageContext): BackupMethods {
   }
 
   function loadShadowBackup(shadowId: string): Promise<ShadowBackup | null> {
-    return enqueueAccess(async ({shadows, unsavedRuns}) => {
-      const tally = await shadows.readTally(shadowId);
-      const track = await shadows.readTrack(shadowId);
+    return enqueueAccess(async tables => {
+      const tally = await tables.shadows.readTally(shadowId);
+      const track = await tables.shadows.readTrack(shadowId);
       if (!tally || !track) {
         return null;
       }
-      // The backup holds the unsaved runs, so the record must count them.
-      const unsaved = [...unsavedRuns.values()].map(({summary}) => summary);
-      return {...unsaved.reduce(addRace, tally), track};
+      // The backup holds the unsaved runs, so the tally must count them.
+      return {...listUnsavedRuns(tables).reduce(addRace, tally), track};
     });
   }
 
@@ -75,15 +74,8 @@ export function createBackupMethods(context: StorageContext): BackupMethods {
     {runIndex}: Tables,
     run: RunSummary,
   ): Promise<boolean> {
-    const startMs = Date.parse(run.startedAt);
-    const candidates = [
-      ...(await runIndex.readMonthRuns(startMs - MAX_START_DIFFERENCE_MS)),
-      ...(await runIndex.readMonthRuns(startMs + MAX_START_DIFFERENCE_MS)),
-    ];
-    return candidates.some(
-      candidate =>
-        !backupRunIds.has(candidate.id) && isSameActivity(candidate, run),
-    );
+    const duplicates = await findStoredDuplicates(runIndex, run);
+    return duplicates.some(({id}) => !backupRunIds.has(id));
   }
 
   function mergeRun(record: RunRecord): Promise<boolean> {
@@ -157,10 +149,7 @@ export function createBackupMethods(context: StorageContext): BackupMethods {
     return enqueueAccess(async tables => {
       const restored = omitMissingSelection(tables, settings);
       await database.runTransaction(transaction =>
-        transaction.setValue(
-          SETTINGS_KEY,
-          flattenSettings(mergeSettings(tables.settings, restored)),
-        ),
+        stageSettings(transaction, mergeSettings(tables.settings, restored)),
       );
       // Computed again, because `updateSettings` may have run during the write.
       tables.settings = mergeSettings(tables.settings, restored);

@@ -44,7 +44,7 @@ export interface CheckpointTable {
     samples: readonly Sample[],
     result?: RunResult,
   ): Promise<void>;
-  /** Later writes for `runId` are ignored: they would revive a finished run. */
+  /** Later writes for `runId` are ignored: they would recreate the checkpoint. */
   stageRemoval(transaction: Transaction, runId: string): Promise<void>;
 }
 
@@ -95,8 +95,8 @@ export function createCheckpointTable(database: Database): CheckpointTable {
     );
   }
 
-  /** Leaves the run's unreadable chunks, but stops each launch reading them. */
-  async function unlistRun(runId: string): Promise<void> {
+  /** The run's unreadable chunks stay stored, but no later launch reads them. */
+  async function removeFromIndex(runId: string): Promise<void> {
     runIds = runIds.filter(otherRunId => otherRunId !== runId);
     await database.repairIndex(CHECKPOINT_INDEX_KEY, runIds);
   }
@@ -109,7 +109,7 @@ export function createCheckpointTable(database: Database): CheckpointTable {
       const chunks = await database.readValues(keys, chunkSchema);
       const samples = chunks.flatMap(chunk => chunk.samples);
       if (chunks.length === 0) {
-        await unlistRun(runId);
+        await removeFromIndex(runId);
         continue;
       }
       checkpoints.push({...chunks[chunks.length - 1], samples});
@@ -134,7 +134,7 @@ export function createCheckpointTable(database: Database): CheckpointTable {
       chunkIndex: 0,
       sampleIndex: 0,
     };
-    // A change of `state` or a `result` needs a chunk even when there is no new sample.
+    // Writes at least one chunk, because `state` or `result` may be new.
     do {
       const chunkSamples = samples.slice(
         sampleIndex,

@@ -50,7 +50,7 @@ export interface Database {
   ): Promise<Output | undefined>;
   /** The readable values, in the order of `keys`. */
   readValues<Output>(keys: string[], schema: Schema<Output>): Promise<Output[]>;
-  /** Scans every key, so the usual launch must not call it. */
+  /** Scans every key, so a launch calls it only to repair or recover. */
   listKeys(prefix: string): Promise<string[]>;
   /** Applies every write and removal that `stageChanges` makes, or none. */
   runTransaction(
@@ -76,7 +76,7 @@ export function createDatabase(
   onUnreadableCountChange: (count: number) => void,
 ): Database {
   /**
-   * Keys whose removal is committed but not yet carried out. Only `setMany` is
+   * Keys whose removal is committed but not yet executed. Only `setMany` is
    * atomic, so a removal commits by listing its key in PENDING_REMOVALS_KEY.
    */
   let pendingRemovals = new Set<string>();

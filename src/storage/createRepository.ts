@@ -4,8 +4,7 @@ import {createBackupMethods, type BackupMethods} from './createBackupMethods';
 import {createRunMethods} from './createRunMethods';
 import {createShadowMethods} from './createShadowMethods';
 import {createStorageContext, createTables} from './createStorageContext';
-import {SETTINGS_KEY} from './keys';
-import {changeSettings, flattenSettings, readSettings} from './storedSettings';
+import {changeSettings, readSettings, stageSettings} from './storedSettings';
 import type {CheckpointWriter, Repository} from './types';
 
 const PAGE_RETRY_DELAY_MS = 5000;
@@ -17,7 +16,7 @@ export function createRepository(
   const context = createStorageContext(keyValueStore, clock);
   const {store, database, enqueueJob, enqueueAccess, publishState} = context;
 
-  /** One job per step, so that other reads and writes do not wait for it all. */
+  /** One job per batch of pages, so that other jobs can run between batches. */
   async function loadOlderRuns(): Promise<void> {
     try {
       while (context.tables.runIndex.hasUnloadedPages()) {
@@ -64,7 +63,7 @@ export function createRepository(
     store.setState({settings: tables.settings.values});
     await enqueueAccess(({settings}) =>
       database.runTransaction(transaction =>
-        transaction.setValue(SETTINGS_KEY, flattenSettings(settings)),
+        stageSettings(transaction, settings),
       ),
     );
   }
@@ -83,8 +82,9 @@ export function createRepository(
       (await checkpoints.readCheckpoints())
         .filter(({header}) => !unsavedRuns.has(header.id))
         .sort(
-          (a, b) =>
-            Date.parse(b.header.startedAt) - Date.parse(a.header.startedAt),
+          (first, second) =>
+            Date.parse(second.header.startedAt) -
+            Date.parse(first.header.startedAt),
         ),
     );
   }

@@ -25,7 +25,7 @@ export interface RunIndex {
   findLoadedRun(runId: string): RunSummary | undefined;
   /** The runs that started in the UTC month of `wallTimeMs`. */
   readMonthRuns(wallTimeMs: number): Promise<RunSummary[]>;
-  /** Adds or replaces `run`. One call per transaction, here or below. */
+  /** Adds or replaces `run`. A transaction may stage only one index change. */
   stageRun(transaction: Transaction, run: RunSummary): Promise<void>;
   stageRunRemoval(transaction: Transaction, run: RunSummary): Promise<void>;
 }

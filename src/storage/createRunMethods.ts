@@ -1,8 +1,12 @@
 import type {RunRecord, RunSummary} from '../domain/models';
 import {normalizeName} from '../domain/names';
 import type {Transaction} from './createDatabase';
-import type {StorageContext, Tables} from './createStorageContext';
-import {isSameActivity, MAX_START_DIFFERENCE_MS} from './isSameActivity';
+import {
+  listUnsavedRuns,
+  type StorageContext,
+  type Tables,
+} from './createStorageContext';
+import {findStoredDuplicates, isSameActivity} from './duplicateRuns';
 import {addRace, removeRace} from './shadowRaces';
 import {getEditTimestamp} from './timestamps';
 import type {Repository} from './types';
@@ -19,17 +23,14 @@ type RunMethods = Pick<
 >;
 
 async function findDuplicate(
-  {runIndex, unsavedRuns}: Tables,
+  tables: Tables,
   run: RunSummary,
 ): Promise<RunSummary | undefined> {
-  const startMs = Date.parse(run.startedAt);
-  // Near midnight, the other copy can be in the adjacent month.
-  const candidates = [
-    ...(await runIndex.readMonthRuns(startMs - MAX_START_DIFFERENCE_MS)),
-    ...(await runIndex.readMonthRuns(startMs + MAX_START_DIFFERENCE_MS)),
-    ...[...unsavedRuns.values()].map(({summary}) => summary),
-  ];
-  return candidates.find(candidate => isSameActivity(candidate, run));
+  const storedDuplicates = await findStoredDuplicates(tables.runIndex, run);
+  return (
+    storedDuplicates.at(0) ??
+    listUnsavedRuns(tables).find(unsavedRun => isSameActivity(unsavedRun, run))
+  );
 }
 
 export function createRunMethods(context: StorageContext): RunMethods {
@@ -37,7 +38,7 @@ export function createRunMethods(context: StorageContext): RunMethods {
 
   /**
    * Applies `changeTally` to the Shadow of `run`, unless it was deleted. It
-   * keeps `updatedAt`, or a race could revert another phone's rename in a restore.
+   * keeps `updatedAt`; otherwise a restore could revert another phone's rename.
    */
   async function stageTallyChange(
     transaction: Transaction,
@@ -125,7 +126,7 @@ export function createRunMethods(context: StorageContext): RunMethods {
 
   function removeRun(
     runId: string,
-    {isRaceCounted}: {isRaceCounted: boolean},
+    {keepsRaceInTally}: {keepsRaceInTally: boolean},
   ): Promise<void> {
     return enqueueChange(({runs, checkpoints, unsavedRuns}) =>
       database.runTransaction(async transaction => {
@@ -133,10 +134,10 @@ export function createRunMethods(context: StorageContext): RunMethods {
         const unsavedRun = unsavedRuns.get(runId)?.summary;
         if (storedRun) {
           await runs.stageRemoval(transaction, storedRun);
-          if (!isRaceCounted) {
+          if (!keepsRaceInTally) {
             await stageTallyChange(transaction, storedRun, removeRace);
           }
-        } else if (unsavedRun && isRaceCounted) {
+        } else if (unsavedRun && keepsRaceInTally) {
           await stageTallyChange(transaction, unsavedRun, addRace);
         }
         await checkpoints.stageRemoval(transaction, runId);
@@ -156,7 +157,7 @@ export function createRunMethods(context: StorageContext): RunMethods {
     },
     addImportedRun,
     renameRun,
-    deleteRun: runId => removeRun(runId, {isRaceCounted: true}),
-    discardRun: runId => removeRun(runId, {isRaceCounted: false}),
+    deleteRun: runId => removeRun(runId, {keepsRaceInTally: true}),
+    discardRun: runId => removeRun(runId, {keepsRaceInTally: false}),
   };
 }

@@ -1,11 +1,10 @@
 import type {Character, ShadowRecord} from '../domain/models';
 import {normalizeName} from '../domain/names';
 import type {StorageContext} from './createStorageContext';
-import {SETTINGS_KEY} from './keys';
 import {NO_RACES} from './shadowRaces';
 import {
   changeSettings,
-  flattenSettings,
+  stageSettings,
   type StoredSettings,
 } from './storedSettings';
 import {getEditTimestamp} from './timestamps';
@@ -79,8 +78,7 @@ export function createShadowMethods(context: StorageContext): ShadowMethods {
     return enqueueChange(async tables => {
       await database.runTransaction(transaction => {
         tables.shadows.stageRemoval(transaction, shadowId);
-        const settings = clearSelection(tables.settings, shadowId);
-        transaction.setValue(SETTINGS_KEY, flattenSettings(settings));
+        stageSettings(transaction, clearSelection(tables.settings, shadowId));
       });
       // Computed again, because `updateSettings` may have run during the write.
       tables.settings = clearSelection(tables.settings, shadowId);

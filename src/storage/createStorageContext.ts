@@ -58,15 +58,20 @@ export function createTables(database: Database): Tables {
   };
 }
 
+export function listUnsavedRuns({unsavedRuns}: Tables): RunSummary[] {
+  return [...unsavedRuns.values()].map(({summary}) => summary);
+}
+
 /** The loaded and the unsaved runs, newest first. */
-export function listRuns({runIndex, unsavedRuns}: Tables): RunSummary[] {
+export function listRuns(tables: Tables): RunSummary[] {
+  const {runIndex, unsavedRuns} = tables;
   const storedRuns = runIndex.getLoadedRuns();
   if (unsavedRuns.size === 0) {
     return storedRuns;
   }
   return sortRuns([
     ...storedRuns.filter(({id}) => !unsavedRuns.has(id)),
-    ...[...unsavedRuns.values()].map(({summary}) => summary),
+    ...listUnsavedRuns(tables),
   ]);
 }
 

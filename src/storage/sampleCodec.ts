@@ -47,7 +47,9 @@ export function* encodeSamplesIncrementally(
       const scaledValue = Math.round(value * scale);
       code = encodeDelta(scaledValue - previousValues[fieldIndex]);
       if (!Number.isSafeInteger(code)) {
-        throw new RangeError(`Sample field ${fieldIndex} is ${value}`);
+        throw new RangeError(
+          `Sample field ${fieldIndex} is ${value}, expected a finite number in the safe integer range`,
+        );
       }
       previousValues[fieldIndex] = scaledValue;
       checksum += scaledValue;

@@ -1,7 +1,7 @@
 import type {RunSummary, ShadowSummary} from '../domain/models';
 
 /**
- * The ids of the runs that a Shadow's record counts. They remain after a run
+ * The ids of the runs that a Shadow's tally counts. They remain after a run
  * is deleted, so that merging two copies of a Shadow counts each race once.
  */
 export interface ShadowRaces {
@@ -9,6 +9,7 @@ export interface ShadowRaces {
   lossRunIds: string[];
 }
 
+/** A Shadow's win and loss counts, with the ids of the counted runs. */
 export interface ShadowTally {
   summary: ShadowSummary;
   races: ShadowRaces;
@@ -16,7 +17,7 @@ export interface ShadowTally {
 
 export const NO_RACES: ShadowRaces = {winRunIds: [], lossRunIds: []};
 
-/** Returns `tally` itself when `run` is no race against it or already counts. */
+/** Returns `tally` itself when `run` is not its race or is already counted. */
 export function addRace(tally: ShadowTally, run: RunSummary): ShadowTally {
   const {summary, races} = tally;
   if (run.shadowId !== summary.id) {
@@ -55,7 +56,7 @@ export function removeRace(
 }
 
 /**
- * The union of both records, with the other fields of `newer`. No count drops
+ * The union of both tallies, with the other fields of `newer`. No count drops
  * below that of either copy, whose list of ids may have been unreadable.
  */
 export function mergeTallies(

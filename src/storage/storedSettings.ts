@@ -10,14 +10,14 @@ import {
   MIN_TARGET_METERS,
   MIN_TARGET_SECONDS,
 } from '../domain/targets';
-import type {Database} from './createDatabase';
+import type {Database, Transaction} from './createDatabase';
 import {SETTINGS_KEY} from './keys';
 import {idSchema, timestampSchema, type Schema} from './schemas';
 import {getEditTimestamp, isNewer} from './timestamps';
 
 export interface StoredSettings {
   values: Settings;
-  /** When each field last changed on purpose. Absent for an untouched field. */
+  /** The time of each field's last change. Absent if it has never changed. */
   updatedAtByField: Record<string, string>;
 }
 
@@ -94,9 +94,11 @@ export async function readSettings(
   return {values: {...DEFAULT_SETTINGS, ...values}, updatedAtByField};
 }
 
-/** The value to store under SETTINGS_KEY. */
-export function flattenSettings(settings: StoredSettings): object {
-  return {...settings.values, updatedAtByField: settings.updatedAtByField};
+export function stageSettings(
+  transaction: Transaction,
+  {values, updatedAtByField}: StoredSettings,
+): void {
+  transaction.setValue(SETTINGS_KEY, {...values, updatedAtByField});
 }
 
 /** Returns `settings` itself when no value changes. Throws on an invalid one. */

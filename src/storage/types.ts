@@ -24,7 +24,7 @@ export interface RepositoryState {
   shadows: ShadowSummary[];
   /** Finished runs whose final write failed. They are held in memory. */
   unsavedRunIds: string[];
-  /** The number of stored records that failed to parse and were left as is. */
+  /** The number of stored values that have failed to parse since launch. */
   unreadableRecordCount: number;
 }
 
@@ -43,12 +43,13 @@ export interface CheckpointWriter {
 }
 
 /**
- * All stored data. Writes run in call order. Unless stated otherwise, a method
- * rejects when its write fails and then leaves the state unchanged.
+ * All stored data. Operations run one at a time, in call order. Unless stated
+ * otherwise, a method rejects when `status` is not 'ready' or the store fails,
+ * and then leaves the state unchanged.
  */
 export interface Repository {
   store: StoreApi<RepositoryState>;
-  /** Reads what Home needs, and no samples. Reports failure in `status`. */
+  /** Reads what Home needs, and no samples. Never rejects: see `status`. */
   openStorage(): Promise<void>;
 
   /** Applies `changes` in memory at once, also when the write then rejects. */
@@ -57,17 +58,18 @@ export interface Repository {
   /** Resolves to null when the run is missing or unreadable. */
   loadRun(runId: string): Promise<RunRecord | null>;
   /**
-   * Commits a recorded run and its Shadow's record in one transaction, and
+   * Commits a recorded run and its Shadow's tally in one transaction, and
    * removes its checkpoint. Never rejects: see `unsavedRunIds`.
    */
   commitFinishedRun(record: RunRecord): Promise<void>;
+  /** Commits the runs in `unsavedRunIds`. Each one that fails stays listed. */
   retryUnsavedRuns(): Promise<void>;
-  /** Resolves to the id of the stored run if this activity is already there. */
+  /** Adds nothing when the activity has a duplicate, and resolves to its id. */
   addImportedRun(record: RunRecord): Promise<{duplicateRunId: string | null}>;
   renameRun(runId: string, name: string | null): Promise<void>;
-  /** Leaves the Shadow's record as it is. */
+  /** The run still counts in its Shadow's wins or losses. */
   deleteRun(runId: string): Promise<void>;
-  /** Deletes the run and removes it from its Shadow's record. */
+  /** Deletes the run and removes it from its Shadow's wins or losses. */
   discardRun(runId: string): Promise<void>;
 
   /** Resolves to null when the Shadow is missing or unreadable. */
@@ -82,9 +84,10 @@ export interface Repository {
 
   /** Continues the checkpoint if `loadCheckpoints` returned one for the run. */
   createCheckpointWriter(header: RunHeader): CheckpointWriter;
-  /** The runs that an earlier process did not commit, newest first. */
+  /** The uncommitted runs, newest first, except those in `unsavedRunIds`. */
   loadCheckpoints(): Promise<RunCheckpoint[]>;
   deleteCheckpoint(runId: string): Promise<void>;
 
+  /** Works in any `status`, and also removes unreadable values. */
   deleteAllData(): Promise<void>;
 }

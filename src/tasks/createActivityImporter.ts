@@ -1,8 +1,10 @@
 import {createStore} from 'zustand/vanilla';
 import {ImportError} from '../formats/ImportError';
 import {readActivity} from '../formats/readActivity';
+import {ignoreCleanupError} from './ignoreCleanupError';
 import type {RunRecord} from '../domain/models';
-import type {Clock, Files, PickedFile} from '../services/types';
+import type {ImportClock} from '../formats/readActivity';
+import type {Files, PickedFile} from '../services/types';
 import type {Repository} from '../storage/types';
 import type {ActivityImporter, ImportFileResult, ImportState} from './types';
 
@@ -20,10 +22,7 @@ const IDLE_STATE: ImportState = {
 interface ImporterDependencies {
   repository: Pick<Repository, 'addImportedRun'>;
   files: Pick<Files, 'pickFiles'>;
-  clock: Pick<
-    Clock,
-    'getUtcOffsetMinutes' | 'getMonotonicTimeMs' | 'yieldToEventLoop'
-  >;
+  clock: ImportClock;
   createId(): string;
 }
 
@@ -69,8 +68,6 @@ export function createActivityImporter({
       const run = await readActivity(file, {
         runId: createId(),
         clock,
-        getUtcOffsetMinutes: wallTimeMs =>
-          clock.getUtcOffsetMinutes(wallTimeMs),
         async onProgress(fraction) {
           setFileProgress(fraction);
           await clock.yieldToEventLoop();
@@ -109,8 +106,7 @@ export function createActivityImporter({
         setFileResult(index, await importFile(file, setFileProgress));
         setFileProgress(1);
       }
-      // A failed cleanup must not stop the import: iOS purges temporary files.
-      await file.deleteCopy().catch(() => {});
+      await file.deleteCopy().catch(ignoreCleanupError);
     }
     store.setState({isRunning: false});
   }

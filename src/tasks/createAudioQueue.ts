@@ -7,6 +7,7 @@ import {
   isSupersededBy,
   isTripleSignal,
 } from '../domain/cuePriority';
+import {MIN_SIGNAL_INTERVAL_MS} from '../domain/run/signals';
 import type {BeepCount, Cue, VoiceTrigger} from '../domain/cues';
 import type {Character} from '../domain/models';
 import type {AudioOutput, Clock, Unsubscribe} from '../services/types';
@@ -15,7 +16,6 @@ import type {AudioQueue} from './types';
 // Every file is shorter than 4 s, and a split takes under 10 s to speak.
 const FILE_TIMEOUT_MS = 6000;
 const SPEECH_TIMEOUT_MS = 15_000;
-const MIN_SIGNAL_REPEAT_MS = 2000;
 
 interface WaitingCue {
   cue: Cue;
@@ -146,7 +146,7 @@ export function createAudioQueue(
       latestSignal !== null &&
       cue.beepCount <= latestSignal.beepCount &&
       clock.getMonotonicTimeMs() - latestSignal.startedAtMs <
-        MIN_SIGNAL_REPEAT_MS
+        MIN_SIGNAL_INTERVAL_MS
     );
   }
 

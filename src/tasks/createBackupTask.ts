@@ -3,13 +3,13 @@ import {interpolateValue} from '../domain/track';
 import {BackupError} from '../formats/backup/BackupError';
 import {readBackup} from '../formats/backup/readBackup';
 import {getBackupFileName, writeBackup} from '../formats/backup/writeBackup';
+import {startTimeSlice} from '../services/runInTimeSlices';
+import {ignoreCleanupError} from './ignoreCleanupError';
 import type {Clock, Files, PickedFile} from '../services/types';
 import type {BackupMethods} from '../storage/createBackupMethods';
 import type {Repository} from '../storage/types';
 import type {BackupState, BackupTask} from './types';
 
-/** The longest stretch of work between two yields to the UI. */
-const YIELD_INTERVAL_MS = 50;
 const PROGRESS_STEP = 0.01;
 /** The part of a restore's progress that validation takes. */
 const VALIDATION_FRACTION = 0.3;
@@ -27,20 +27,17 @@ const MESSAGES = {
 
 type ReportProgress = (fraction: number) => Promise<void>;
 
-interface BackupTaskOptions {
+interface BackupDependencies {
   repository: Repository & BackupMethods;
   files: Files;
   clock: Clock;
 }
 
-/** iOS empties the temporary directory itself, so a failure is not a result. */
-function ignoreCleanupError(): void {}
-
 export function createBackupTask({
   repository,
   files,
   clock,
-}: BackupTaskOptions): BackupTask {
+}: BackupDependencies): BackupTask {
   const store = createStore<BackupState>(() => ({phase: 'idle'}));
   /** Also true while the picker or the share sheet is open. */
   let isRunning = false;
@@ -55,7 +52,7 @@ export function createBackupTask({
   /** The result publishes progress, yields, and rejects after a cancel. */
   function startProgress(phase: 'writing' | 'restoring'): ReportProgress {
     let publishedFraction = 0;
-    let yieldTimeMs = clock.getMonotonicTimeMs();
+    const timeSlice = startTimeSlice(clock);
     store.setState({phase, progressFraction: 0}, true);
     return async progressFraction => {
       const hasAdvanced = progressFraction - publishedFraction >= PROGRESS_STEP;
@@ -63,10 +60,8 @@ export function createBackupTask({
         publishedFraction = progressFraction;
         store.setState({phase, progressFraction}, true);
       }
-      const busyMs = clock.getMonotonicTimeMs() - yieldTimeMs;
-      if (hasAdvanced || busyMs >= YIELD_INTERVAL_MS) {
-        await clock.yieldToEventLoop();
-        yieldTimeMs = clock.getMonotonicTimeMs();
+      if (hasAdvanced || timeSlice.isExpired()) {
+        await timeSlice.yieldAndRestart();
       }
       throwIfCancelled();
     };
@@ -100,7 +95,7 @@ export function createBackupTask({
     try {
       await readBackup(file, async (entry, fraction) => {
         if (entry.type === 'settings') {
-          // The last entry: a cancel would no longer leave anything out.
+          // Settings are the last entry, so a later cancel has no effect.
           await repository.mergePortableSettings(entry);
           return;
         }

@@ -136,21 +136,21 @@ export function createLocationMonitor({
 
   function refreshAccess(): Promise<void> {
     // A denied watch restarts here and not in `handleError`, where a watch that
-    // is denied while the access reads as granted would restart without end.
+    // is denied while the access reads as granted would restart indefinitely.
     if (isWatchDenied) {
       endWatch();
     }
     return readAccess();
   }
 
-  function addWatchHolder<Holder>(
-    holders: Set<Holder>,
-    holder: Holder,
+  function addWatchConsumer<Consumer>(
+    consumers: Set<Consumer>,
+    consumer: Consumer,
   ): Unsubscribe {
-    holders.add(holder);
+    consumers.add(consumer);
     updateWatch();
     return () => {
-      holders.delete(holder);
+      consumers.delete(consumer);
       updateWatch();
     };
   }
@@ -167,8 +167,8 @@ export function createLocationMonitor({
   return {
     store,
     refreshAccess,
-    startSignalPreview: () => addWatchHolder(previews, {}),
-    subscribeToFixes: onFix => addWatchHolder(fixSubscriptions, {onFix}),
+    startSignalPreview: () => addWatchConsumer(previews, {}),
+    subscribeToFixes: onFix => addWatchConsumer(fixSubscriptions, {onFix}),
     dispose() {
       unsubscribeFromLifecycle();
       previews.clear();

@@ -1,6 +1,7 @@
 import {hasPosition} from '../domain/samples';
 import {generateGpx} from '../formats/gpxExport/generateGpx';
 import {getGpxFileName} from '../formats/gpxExport/getGpxFileName';
+import {ignoreCleanupError} from './ignoreCleanupError';
 import type {Clock, Files} from '../services/types';
 import type {Repository} from '../storage/types';
 
@@ -33,7 +34,6 @@ export async function exportRun(
     }
     await file.shareFile();
   } finally {
-    // A failed cleanup must not change the outcome: iOS purges temporary files.
-    await file.deleteFile().catch(() => {});
+    await file.deleteFile().catch(ignoreCleanupError);
   }
 }

@@ -22,6 +22,7 @@ export interface AudioQueue {
   waitUntilIdle(): Promise<void>;
 }
 
+/** 'weak' after an inaccurate fix, or when fixes stop for `WEAK_GPS_MS`. */
 export type GpsSignal = 'searching' | 'weak' | 'ready';
 
 export interface LocationState {
@@ -76,7 +77,7 @@ export type RecorderSession =
 export interface RecorderState {
   /**
    * In the background, changes only with its `phase`, so that a locked phone
-   * renders nothing per fix. It catches up on return to the foreground.
+   * renders nothing per fix. It is updated on return to the foreground.
    */
   session: RecorderSession;
   /** The newest run that an earlier process left unfinished. */
@@ -86,9 +87,15 @@ export interface RecorderState {
 /** Each method does nothing in a phase where it does not apply. */
 export interface RunRecorder {
   store: StoreApi<RecorderState>;
-  /** Call once storage is open: finds unfinished runs, clears the lock screen. */
+  /**
+   * Call once storage is open. Clears the lock screen, commits the checkpoints
+   * that have a result and sets `recoverableRun`. Rejects when a read fails.
+   */
   prepareRecovery(): Promise<void>;
-  /** Starts the countdown. Rejects when the plan's Shadow cannot be read. */
+  /**
+   * Starts the countdown or, with `skipCountdown`, the run. Rejects when the
+   * plan's Shadow cannot be read.
+   */
   startRun(plan: RunPlan, options?: {skipCountdown: boolean}): Promise<void>;
   cancelCountdown(): void;
   pauseRun(): void;
@@ -120,8 +127,9 @@ export interface ImportState {
 
 export interface ActivityImporter {
   store: StoreApi<ImportState>;
-  /** Opens the file picker, then imports each chosen file in turn. */
+  /** Imports each picked file in turn. Rejects only when the picker fails. */
   importActivities(): Promise<void>;
+  /** Keeps the runs of the files that have finished. */
   cancelImport(): void;
   /** Empties `files` unless an import is running. */
   clearResults(): void;
@@ -142,7 +150,7 @@ export type BackupState =
       /** Runs and Shadows that were added or updated. */
       runCount: number;
       shadowCount: number;
-      /** Records whose stored copy was already the same or newer. */
+      /** Records whose stored copy was the same or newer, and duplicate imports. */
       unchangedCount: number;
     }
   /** `message` names the cause in a runner's words. */
@@ -154,6 +162,7 @@ export interface BackupTask {
   createBackup(): Promise<void>;
   /** Opens the file picker, validates the whole file, then merges it. */
   restoreBackup(): Promise<void>;
+  /** A cancelled restore keeps the records that it has merged. */
   cancelTransfer(): void;
   /** Returns to 'idle' unless a transfer is running. */
   clearResult(): void;

@@ -130,7 +130,7 @@ describe('gap series', () => {
 });
 
 describe('closest point', () => {
-  test('ignores the opening seconds', () => {
+  test('ignores the first 10 s after the Shadow starts', () => {
     const runnerTrack = buildTrack(
       [0, 0],
       [1, 4],
@@ -158,7 +158,7 @@ describe('closest point', () => {
     });
   });
 
-  test('is null when the race ends in the opening seconds', () => {
+  test('is null when the race ends within 10 s of the Shadow start', () => {
     const runnerTrack = buildTrack([0, 0], [8, 32]);
     expect(analyzeRace(buildRace({runnerTrack})).closestPoint).toBeNull();
   });

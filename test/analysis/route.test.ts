@@ -2,11 +2,13 @@ import {getDistanceMeters, METERS_PER_DEGREE} from '../../src/domain/geo';
 import {
   createRouteIncrementally,
   decodeThumbnail,
-  EMPTY_LIVE_ROUTE,
   encodeThumbnail,
+} from '../../src/domain/route';
+import {
+  EMPTY_LIVE_ROUTE,
   extendLiveRoute,
   restoreLiveRouteIncrementally,
-} from '../../src/domain/route';
+} from '../../src/domain/liveRoute';
 import {runToCompletion} from '../../src/domain/incremental';
 import {hasPosition} from '../../src/domain/samples';
 import {buildSamples} from '../builders';

@@ -84,7 +84,7 @@ test('refuses a truncated file after reading 2,048 bytes', async () => {
   ]);
 });
 
-test('says so when the file cannot be read', async () => {
+test('reports an error when the file cannot be read', async () => {
   const file = createBackupFile(backupText);
   jest.spyOn(file, 'readBytes').mockRejectedValue(new Error('EIO'));
 

@@ -126,7 +126,7 @@ test('writes one file for a double tap', async () => {
   expect(files.exportedFiles).toHaveLength(1);
 });
 
-test('deletes the file and says so when the disk is full', async () => {
+test('deletes the file and reports an error when the disk is full', async () => {
   const {files, task} = createTransfer(await launchPopulatedDevice());
   const file = await files.createExportFile('backup.yesterpace');
   jest.spyOn(file, 'appendText').mockRejectedValue(new Error('ENOSPC'));

@@ -71,7 +71,7 @@ describe('a restore of four runs', () => {
     expect(getRunIds(device)).toEqual([]);
   });
 
-  test('keeps the merged runs and says so when cancelled later', async () => {
+  test('keeps the merged runs and reports a partial restore when cancelled later', async () => {
     const {device, task} = await prepareRestore();
     device.storage.setInterceptor(task.cancelTransfer);
 
@@ -84,7 +84,7 @@ describe('a restore of four runs', () => {
     });
   });
 
-  test('asks for space when the disk is full', async () => {
+  test('reports a write failure when the disk is full', async () => {
     const {device, task} = await prepareRestore();
     failWrites(device.storage);
 

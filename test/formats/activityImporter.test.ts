@@ -52,7 +52,7 @@ async function setUpImporter(...contents: FileContent[]) {
 }
 
 describe('several files', () => {
-  test('each get a result, also after a bad one', async () => {
+  test('each get a result, also after an invalid one', async () => {
     const {importer} = await setUpImporter(SUNDAY_GPX, NOTES_TXT, MONDAY_FIT);
 
     await importer.importActivities();
@@ -80,7 +80,7 @@ describe('several files', () => {
     expect(getRunIds()).toEqual(['import-2', 'import-1']);
   });
 
-  test('share one rising progress fraction', async () => {
+  test('share one increasing progress fraction', async () => {
     const {importer} = await setUpImporter(SUNDAY_GPX, MONDAY_FIT);
     const fractions = new Set<number>();
     importer.store.subscribe(state => fractions.add(state.progressFraction));

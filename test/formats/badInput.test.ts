@@ -2,6 +2,7 @@ import {gzipSync} from 'node:zlib';
 import fc from 'fast-check';
 import {formatHeader} from '../../src/formats/backup/backupLines';
 import {readActivity} from '../../src/formats/readActivity';
+import {createFakeClock} from '../fakes/createFakeClock';
 import {buildFit} from './fitFixtures';
 import {readContent} from './readContent';
 import {
@@ -148,10 +149,10 @@ test('refuses a GPX as truncated wherever it ends after its declaration', async 
 });
 
 describe('the size limit', () => {
-  const options = {runId: 'run-1', getUtcOffsetMinutes: () => 0};
+  const options = {runId: 'run-1', clock: createFakeClock()};
 
   test('refuses a file of one byte over 25 MB without reading it', async () => {
-    const file = {name: 'run.gpx', sizeBytes: 26_214_401, readBytes: jest.fn()};
+    const file = {sizeBytes: 26_214_401, readBytes: jest.fn()};
 
     await expect(readActivity(file, options)).rejects.toMatchObject({
       code: 'file_too_large',
@@ -160,14 +161,11 @@ describe('the size limit', () => {
     expect(file.readBytes).not.toHaveBeenCalled();
   });
 
-  test('lets a file of exactly 25 MB be read', async () => {
+  test('starts to read a file of exactly 25 MB', async () => {
     const readBytes = () => Promise.reject(new Error('read started'));
 
     await expect(
-      readActivity(
-        {name: 'run.gpx', sizeBytes: 26_214_400, readBytes},
-        options,
-      ),
+      readActivity({sizeBytes: 26_214_400, readBytes}, options),
     ).rejects.toThrow('read started');
   });
 });

@@ -1,11 +1,12 @@
 import {readActivity} from '../../src/formats/readActivity';
+import {createFakeClock} from '../fakes/createFakeClock';
 import {createFakePickedFile} from '../fakes/createFakeFiles';
 
 /** Reads `content` on a phone whose UTC offset is +60 minutes. */
 export function readContent(content: string | Uint8Array, name = 'run.gpx') {
   return readActivity(createFakePickedFile({name, content}), {
     runId: 'run-1',
-    getUtcOffsetMinutes: () => 60,
+    clock: {...createFakeClock(), getUtcOffsetMinutes: () => 60},
   });
 }
 

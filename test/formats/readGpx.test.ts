@@ -1,4 +1,5 @@
 import {readActivity} from '../../src/formats/readActivity';
+import {createFakeClock} from '../fakes/createFakeClock';
 import {createFakePickedFile} from '../fakes/createFakeFiles';
 import {readContent, readTotals} from './readContent';
 import {
@@ -58,7 +59,11 @@ describe('the imported run', () => {
       createFakePickedFile({name: 'run.gpx', content: GPX}),
       {
         runId: 'run-1',
-        getUtcOffsetMinutes: wallTimeMs => (wallTimeMs === START_MS ? 120 : 60),
+        clock: {
+          ...createFakeClock(),
+          getUtcOffsetMinutes: wallTimeMs =>
+            wallTimeMs === START_MS ? 120 : 60,
+        },
       },
     );
 
@@ -207,7 +212,7 @@ describe('a file of several chunks', () => {
 
     const result = readActivity(file, {
       runId: 'run-1',
-      getUtcOffsetMinutes: () => 0,
+      clock: createFakeClock(),
       onProgress: () => Promise.reject(new Error('cancelled')),
     });
 

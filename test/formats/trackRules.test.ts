@@ -132,7 +132,7 @@ describe('timestamps', () => {
     ).toEqual(STEADY_TOTALS);
   });
 
-  test('a late first one does not discard the run', async () => {
+  test('a late first timestamp does not discard the run', async () => {
     const gpx = buildGpx(changePoints(buildPoints(), {0: {seconds: 3e7}}));
 
     expect(await readTotals(gpx)).toEqual({

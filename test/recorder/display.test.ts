@@ -23,7 +23,7 @@ test('a time target fires without any fix', async () => {
   expect(app.getRuns()).toMatchObject([{movingSeconds: 60}]);
 });
 
-test("places the Shadow on the runner's route", async () => {
+test("positions the Shadow on the runner's route", async () => {
   const app = await launchRecorder();
   await app.startRace();
   await app.moveRunner(20);
@@ -42,7 +42,7 @@ test('notifies no subscriber per fix in the background', async () => {
   expect(listener).not.toHaveBeenCalled();
 });
 
-test('catches up on return to the foreground', async () => {
+test('publishes the current session on return to the foreground', async () => {
   const app = await launchRecorder();
   await app.startRun();
   app.lifecycle.setForeground(false);

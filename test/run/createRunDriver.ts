@@ -87,7 +87,7 @@ export function createRunDriver(options: DriverOptions = {}) {
       advanceTime(seconds, speed);
       sendAction({kind: 'tick'});
     },
-    teleportRunner(distanceMeters: number) {
+    jumpPosition(distanceMeters: number) {
       meters += distanceMeters;
     },
     jumpWallTime(deltaMs: number) {

@@ -72,7 +72,7 @@ test('ignores 2 outliers in a row', () => {
 
 test('continues in a new segment from 3 outliers that agree', () => {
   const run = startRun();
-  run.teleportRunner(500);
+  run.jumpPosition(500);
   run.moveRunner(3, 3);
   expect(run.getSamples()).toMatchObject([
     {t: 0, cumMeters: 0, segmentIndex: 0},

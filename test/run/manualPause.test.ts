@@ -1,14 +1,14 @@
 import {startRace} from './createRunDriver';
 
 /** 20 s at the Shadow's pace: 60 m, with a lead of 15 m. */
-function startLevelRace(options = {}) {
+function startEqualPaceRace(options = {}) {
   const run = startRace(options);
   run.moveRunner(20, 3);
   return run;
 }
 
 test.each([3, 7])('backdates a pause that comes %d s into a stop', seconds => {
-  const run = startLevelRace();
+  const run = startEqualPaceRace();
   run.moveRunner(seconds, 0);
   run.sendAction({kind: 'pause'});
   expect(run.getStatus()).toMatchObject({
@@ -19,7 +19,7 @@ test.each([3, 7])('backdates a pause that comes %d s into a stop', seconds => {
 });
 
 test('keeps the lead through 10 pauses between fixes', () => {
-  const run = startLevelRace();
+  const run = startEqualPaceRace();
   for (let pauseIndex = 0; pauseIndex < 10; pauseIndex += 1) {
     run.advanceTime(0.5, 3);
     run.sendAction({kind: 'pause'});
@@ -32,7 +32,7 @@ test('keeps the lead through 10 pauses between fixes', () => {
 
 describe('a pause 10 s into an outage', () => {
   function pauseInOutage(speed = 3) {
-    const run = startLevelRace();
+    const run = startEqualPaceRace();
     run.moveWithoutFixes(10, speed);
     run.sendAction({kind: 'pause'});
     return run;
@@ -77,7 +77,7 @@ describe('a pause 10 s into an outage', () => {
 
   test('adds nothing for a jump of the position', () => {
     const run = pauseInOutage();
-    run.teleportRunner(5000);
+    run.jumpPosition(5000);
     run.moveRunner(3, 0);
     expect(run.getStatus().distanceMeters).toBe(60);
   });
@@ -85,7 +85,7 @@ describe('a pause 10 s into an outage', () => {
 
 describe('after Resume', () => {
   function resumeRace() {
-    const run = startLevelRace();
+    const run = startEqualPaceRace();
     run.sendAction({kind: 'pause'});
     run.moveRunner(30, 0);
     run.sendAction({kind: 'resume'});

@@ -92,7 +92,7 @@ describe.each(Object.entries(LOSS_BY_KEY))('a corrupt %s', (key, getLoss) => {
   });
 });
 
-test('moves a corrupt index aside in the write that replaces it', async () => {
+test('copies a corrupt index to unreadable/ in the write that replaces it', async () => {
   const device = await launchWithValue('shadows', 'corrupt');
 
   const write = device.storage.calls.find(({method}) => method === 'setMany');

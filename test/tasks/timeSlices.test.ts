@@ -18,7 +18,7 @@ function createSteppingClock(incrementMs: number) {
   };
 }
 
-function* countTo(total: number) {
+function* createComputation(total: number) {
   for (let count = 0; count < total; count += 1) {
     yield;
   }
@@ -27,18 +27,20 @@ function* countTo(total: number) {
 
 describe('runInTimeSlices', () => {
   test('resolves to the result of the computation', async () => {
-    expect(await runInTimeSlices(countTo(9), createSteppingClock(10))).toBe(9);
+    expect(
+      await runInTimeSlices(createComputation(9), createSteppingClock(10)),
+    ).toBe(9);
   });
 
   test('does not yield within the first 20 ms', async () => {
     const clock = createSteppingClock(1);
-    await runInTimeSlices(countTo(19), clock);
+    await runInTimeSlices(createComputation(19), clock);
     expect(clock.yieldToEventLoop).not.toHaveBeenCalled();
   });
 
   test('yields after every 20 ms', async () => {
     const clock = createSteppingClock(10);
-    await runInTimeSlices(countTo(10), clock);
+    await runInTimeSlices(createComputation(10), clock);
     expect(clock.yieldToEventLoop).toHaveBeenCalledTimes(5);
   });
 });

@@ -1,5 +1,5 @@
 import {runToCompletion} from '../incremental';
-import {getCrossingSeconds} from '../track';
+import {getCrossingSeconds, TRACK_ORIGIN} from '../track';
 import {METERS_PER_UNIT} from '../units';
 import {roundMeters, roundSeconds} from './precision';
 import {getTotalMeters} from './trackEnd';
@@ -69,7 +69,7 @@ export function* computeFastestSecondsIncrementally(
   track: readonly TrackPoint[],
 ): Incremental<Record<string, number>> {
   const totalMeters = getTotalMeters(track);
-  const points = [{t: 0, cumMeters: 0}, ...track];
+  const points = [TRACK_ORIGIN, ...track];
   const mirroredPoints = mirrorTrack(points);
   const fastestSecondsByDistance: Record<string, number> = {};
   for (const {key, meters} of BEST_DISTANCES) {

@@ -18,8 +18,8 @@ import type {
 const GAP_BUCKET_COUNT = 48;
 /** Stored steps per metre in the gap series. */
 const GAP_SCALE = 10;
-/** After the Shadow starts, the gap still grows while it gets up to speed. */
-const OPENING_SECONDS = 10;
+/** After the Shadow starts, the gap still grows while it accelerates. */
+const CLOSEST_POINT_DELAY_SECONDS = 10;
 
 export interface Race {
   runnerTrack: readonly TrackPoint[];
@@ -97,7 +97,7 @@ function findClosestPoint(
   shadowDelaySeconds: number,
 ): GapPoint | null {
   const candidates: GapPoint[] = points.filter(
-    point => point.seconds >= shadowDelaySeconds + OPENING_SECONDS,
+    point => point.seconds >= shadowDelaySeconds + CLOSEST_POINT_DELAY_SECONDS,
   );
   return candidates.length > 0 ? candidates.reduce(selectSmallerGap) : null;
 }

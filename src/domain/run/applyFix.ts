@@ -50,9 +50,9 @@ function recordFix(step: RunStep, fix: TimedFix): void {
       ? classifyStop(state.stop, state.recentFixes)
       : null;
 
-  if (update?.verdict === 'pause') {
+  if (update?.classification === 'pause') {
     pauseAutomatically(step);
-  } else if (update?.verdict === 'pending') {
+  } else if (update?.classification === 'pending') {
     state.stop = update.stop;
     state.pendingSamples = [...state.pendingSamples, sample];
   } else {

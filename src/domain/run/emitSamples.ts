@@ -1,5 +1,6 @@
+import {MAX_ROUNDING_ERROR_METERS} from '../analysis/precision';
 import {UNITS} from '../models';
-import {quantizeSample, SAMPLE_SCALE} from '../samples';
+import {quantizeSample} from '../samples';
 import {getCrossingSeconds} from '../track';
 import {METERS_PER_UNIT} from '../units';
 import {getGapMeters, getMovingSeconds, getRunnerMeters} from './measurements';
@@ -7,11 +8,9 @@ import {findTargetCrossing} from './targetCrossing';
 import type {Sample, Units} from '../models';
 import type {RunStep} from './types';
 
-/** Allows for the rounding of a sample, which stores 1 mi as 1609.34 m. */
 function countCompletedSplits(sample: Sample, units: Units): number {
-  const roundingMeters = 0.5 / SAMPLE_SCALE.meters;
   return Math.floor(
-    (sample.cumMeters + roundingMeters) / METERS_PER_UNIT[units],
+    (sample.cumMeters + MAX_ROUNDING_ERROR_METERS) / METERS_PER_UNIT[units],
   );
 }
 

@@ -41,7 +41,7 @@ export function endOutage(
   const {state} = step;
   const wasStopped = state.mode === 'autoPaused' || isStopConfirmed(state);
   const wasSlow = wasStopped || isLastFixSlow(state.recentFixes);
-  // The speed at `after` alone says nothing about the outage.
+  // The speed at `after` alone does not classify the outage.
   state.isStationary = wasSlow && isDrift(before, after);
   // Over two intervals drift cancels out, and a slow walk does not.
   state.recentFixes = [...state.recentFixes.slice(-2), after];

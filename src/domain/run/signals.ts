@@ -5,19 +5,20 @@ const DOUBLE_SIGNAL_METERS = 20;
 const TRIPLE_SIGNAL_METERS = 10;
 const MIN_VOLUME_FRACTION = 0.4;
 const REPEAT_INTERVAL_MS = 5000;
-const MIN_INTERVAL_MS = 2000;
+/** Two groups within a shorter interval would sound like one. */
+export const MIN_SIGNAL_INTERVAL_MS = 2000;
 /** Without it, an event that arrives 1 ms early delays a repeat by a second. */
 const REPEAT_TOLERANCE_MS = 250;
 
 export interface SignalState {
   lastGroupTimeMs: number | null;
-  /** The widest band since the last group. A closer one plays early. */
-  widestBeepCount: BeepCount | 0;
+  /** The lowest beep count since the last group. A higher one plays early. */
+  minBeepCount: BeepCount | 0;
 }
 
 export const INITIAL_SIGNAL_STATE: SignalState = {
   lastGroupTimeMs: null,
-  widestBeepCount: 0,
+  minBeepCount: 0,
 };
 
 /** The signal band of a gap; 0 outside 0–30 m. */
@@ -45,19 +46,19 @@ export function updateSignals(
   beepCount: BeepCount | 0,
   nowMs: number,
 ): {signals: SignalState; dueBeepCount: BeepCount | null} {
-  const isCloser = beepCount > signals.widestBeepCount;
+  const isCloser = beepCount > signals.minBeepCount;
   const intervalMs = isCloser
-    ? MIN_INTERVAL_MS
+    ? MIN_SIGNAL_INTERVAL_MS
     : REPEAT_INTERVAL_MS - REPEAT_TOLERANCE_MS;
   const elapsedMs = nowMs - (signals.lastGroupTimeMs ?? -Infinity);
   if (beepCount !== 0 && elapsedMs >= intervalMs) {
     return {
-      signals: {lastGroupTimeMs: nowMs, widestBeepCount: beepCount},
+      signals: {lastGroupTimeMs: nowMs, minBeepCount: beepCount},
       dueBeepCount: beepCount,
     };
   }
   return {
-    signals: isCloser ? signals : {...signals, widestBeepCount: beepCount},
+    signals: isCloser ? signals : {...signals, minBeepCount: beepCount},
     dueBeepCount: null,
   };
 }

@@ -23,7 +23,9 @@ export interface Stop {
 }
 
 export type StopUpdate =
-  {verdict: 'moving'} | {verdict: 'pause'} | {verdict: 'pending'; stop: Stop};
+  | {classification: 'moving'}
+  | {classification: 'pause'}
+  | {classification: 'pending'; stop: Stop};
 
 /** Uses the instant speed too, because the smoothed speed lags by seconds. */
 export function isLastFixSlow(recentFixes: readonly TimedFix[]): boolean {
@@ -77,16 +79,16 @@ export function classifyStop(
     stop.slowMs +
     (isBelowStopSpeed(speed) ? fix.timeMs - previousFix.timeMs : 0);
 
-  const excessMovingMs = elapsedMs - slowMs - slowMs;
-  if (isAboveResumeSpeed(speed) || excessMovingMs >= SLOW_WALK_MARGIN_MS) {
-    return {verdict: 'moving'};
+  const movingMs = elapsedMs - slowMs;
+  if (isAboveResumeSpeed(speed) || movingMs >= slowMs + SLOW_WALK_MARGIN_MS) {
+    return {classification: 'moving'};
   }
   // The smoothed speed is still low in the first second after a restart.
   const isStanding = isBelowStopSpeed(getInstantSpeed(recentFixes));
   if (slowMs >= AUTO_PAUSE_MS && (isStanding || elapsedMs >= MAX_STOP_MS)) {
-    return {verdict: 'pause'};
+    return {classification: 'pause'};
   }
-  return {verdict: 'pending', stop: {...stop, slowMs}};
+  return {classification: 'pending', stop: {...stop, slowMs}};
 }
 
 /**

@@ -1,4 +1,5 @@
 import {quantizeSample} from '../../domain/samples';
+import {TRACK_ORIGIN} from '../../domain/track';
 import {ImportError} from '../ImportError';
 import {orderPoints} from './orderPoints';
 import {mergeSimultaneousPoints} from './partialPoints';
@@ -52,14 +53,14 @@ function createSample(
   });
 }
 
-/** Our own export is already filtered, so its values are taken as they are. */
+/** A Yesterpace export is already filtered, so its values are not measured again. */
 function restoreExportedTrack(
   points: readonly ExportedPoint[],
   {totalMeters, timerSeconds}: Activity,
 ): ImportedTrack {
   const first = points[0];
   const last = points[points.length - 1];
-  const samples = [createSample({t: 0, cumMeters: 0}, first.position, 0)];
+  const samples = [createSample(TRACK_ORIGIN, first.position, 0)];
   let segmentIndex = 0;
 
   function appendSample(

@@ -3,7 +3,7 @@ import type {TimedPoint} from './types';
 /** A larger step back in time is a change of the device's clock. */
 const MAX_TIMESTAMP_JITTER_MS = 30_000;
 
-/** True when `point` alone is out of order between its two neighbours. */
+/** True when `timeMs` alone is out of order between its two neighbours. */
 function isTimeOutlier(
   previousTimeMs: number,
   timeMs: number,

@@ -1,5 +1,4 @@
-import {wrapLongitude} from '../../domain/geo';
-import {getFraction, interpolateValue} from '../../domain/track';
+import {getFraction, interpolatePosition} from '../../domain/track';
 import {MAX_RECORDING_INTERVAL_SECONDS} from '../limits';
 import type {Position} from '../../domain/models';
 import type {TimedPoint} from './types';
@@ -35,19 +34,6 @@ function isPositioned(point: TimedPoint): point is PositionedPoint {
   return point.position !== null;
 }
 
-function getPositionAtTime(
-  before: PositionedPoint,
-  after: PositionedPoint,
-  timeMs: number,
-): Position {
-  const fraction = getFraction(before.timeMs, after.timeMs, timeMs);
-  const lonDelta = wrapLongitude(after.position.lon - before.position.lon);
-  return {
-    lat: interpolateValue(before.position.lat, after.position.lat, fraction),
-    lon: wrapLongitude(before.position.lon + lonDelta * fraction),
-  };
-}
-
 /**
  * Interpolates each missing position between the known ones around it, so that
  * a step from a position-only point to a distance-only point has a length.
@@ -74,10 +60,12 @@ export function interpolatePositions(
         fillIndex < index;
         fillIndex += 1
       ) {
-        const position = getPositionAtTime(
-          before,
-          point,
-          points[fillIndex].timeMs,
+        const {timeMs} = points[fillIndex];
+        const fraction = getFraction(before.timeMs, point.timeMs, timeMs);
+        const position = interpolatePosition(
+          before.position,
+          point.position,
+          fraction,
         );
         filledPoints[fillIndex] = {...points[fillIndex], position};
       }

@@ -12,7 +12,7 @@ const MAX_STOP_MOVING_SECONDS = MAX_STOP_METERS / STOP_SPEED_METERS_PER_SECOND;
 const MIN_PAUSE_SECONDS = 5;
 /** A segment that starts within this many typical intervals is only a lap. */
 const MAX_LAP_GAP_INTERVAL_COUNT = 3;
-/** A step below this share of the mean speed may hide stopped time. */
+/** A step below this fraction of the mean speed may hide stopped time. */
 const SLOW_STEP_SPEED_FRACTION = 0.5;
 /** Relative to the mean speed. Excludes a walk or a drive between segments. */
 const MAX_SIGNAL_LOSS_SPEED_DEVIATION = 0.25;
@@ -66,8 +66,8 @@ function applyPauseEvents(
 }
 
 /**
- * The timer says how long the pauses were, but not where. Removes that time
- * from the steps that took longest for their distance.
+ * `timerSeconds` gives the total paused time, but not the intervals. Removes
+ * that time from the steps that took longest for their distance.
  */
 function fitStepsToTimer(steps: readonly Step[], timerSeconds: number): void {
   let excessSeconds = sumSteps(steps, 'seconds') - timerSeconds;

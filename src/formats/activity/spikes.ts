@@ -3,11 +3,11 @@ import {ImportError} from '../ImportError';
 import {getElapsedSeconds, getLineMeters} from './steps';
 import type {Step, TimedPoint} from './types';
 
-/** No runner turns back on the spot at this speed. */
+/** A runner cannot reverse direction at this speed. */
 const MIN_SPIKE_SPEED_METERS_PER_SECOND = 6;
 /** The path through a spike is at least this many times the direct path. */
 const MIN_SPIKE_DETOUR_RATIO = 1.5;
-/** An activity with a larger share of steps that are too fast is refused. */
+/** An activity with a larger fraction of steps that are too fast is refused. */
 const MAX_IMPLAUSIBLE_STEP_FRACTION = 0.5;
 
 export function isTooFast(meters: number, seconds: number): boolean {
@@ -48,14 +48,14 @@ export function removePositionSpikes(
   }
 
   // The first and last points have one neighbour: a stale first fix is common.
-  const rest = route.filter(point => !spikes.has(point));
-  if (rest.length > 2) {
-    const lastIndex = rest.length - 1;
-    if (isJump(rest[0], rest[1])) {
-      spikes.add(rest[0]);
+  const remainingPoints = route.filter(point => !spikes.has(point));
+  if (remainingPoints.length > 2) {
+    const lastIndex = remainingPoints.length - 1;
+    if (isJump(remainingPoints[0], remainingPoints[1])) {
+      spikes.add(remainingPoints[0]);
     }
-    if (isJump(rest[lastIndex - 1], rest[lastIndex])) {
-      spikes.add(rest[lastIndex]);
+    if (isJump(remainingPoints[lastIndex - 1], remainingPoints[lastIndex])) {
+      spikes.add(remainingPoints[lastIndex]);
     }
   }
   return points.map(point =>

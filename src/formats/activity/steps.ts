@@ -52,9 +52,9 @@ export function createSteps(points: readonly TimedPoint[]): Step[] {
       from.deviceMeters !== null &&
       to.deviceMeters !== null
         ? to.deviceMeters - from.deviceMeters
-        : -1;
+        : null;
     // The difference is negative where a device restarts its count at a lap.
-    const isDeviceDistance = deviceMeters >= 0;
+    const isDeviceDistance = deviceMeters !== null && deviceMeters >= 0;
     return {
       from,
       to,

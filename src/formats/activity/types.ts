@@ -7,7 +7,7 @@ export interface ActivityPoint {
   position: Position | null;
   /** The cumulative distance that the recording device measured. */
   deviceMeters: number | null;
-  /** The cumulative moving time. Only our own GPX export has it. */
+  /** The cumulative moving time. Only a Yesterpace GPX export has it. */
   movingSeconds: number | null;
   /** The first point of a track, segment or lap, which may follow a pause. */
   startsSegment: boolean;

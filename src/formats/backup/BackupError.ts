@@ -1,13 +1,13 @@
 const MESSAGE_BY_CODE = {
-  unknownFormat:
+  unknown_format:
     'This file isn’t a Yesterpace backup. Choose a file whose name ends in .yesterpace.',
-  newerVersion:
+  newer_version:
     'This backup is from a newer version of Yesterpace. Update the app, then restore it.',
-  truncated:
+  truncated_file:
     'This backup is incomplete. It may not have finished downloading or copying.',
-  invalidLine: 'This backup is damaged, so nothing was restored.',
-  countMismatch: 'Part of this backup is missing, so nothing was restored.',
-  lineTooLong:
+  invalid_line: 'This backup is damaged, so nothing was restored.',
+  count_mismatch: 'Part of this backup is missing, so nothing was restored.',
+  line_too_long:
     'This backup holds a run or Shadow that is too large, so nothing was restored.',
 };
 

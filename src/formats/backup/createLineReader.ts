@@ -18,7 +18,7 @@ function decodeLine(bytes: Uint8Array): string {
     // `trim` also removes a byte order mark and a carriage return.
     return utf8toString(bytes).trim();
   } catch {
-    throw new BackupError('invalidLine');
+    throw new BackupError('invalid_line');
   }
 }
 
@@ -38,7 +38,7 @@ export function createLineReader(
       MAX_LINE_BYTES - buffer.length,
     );
     if (length === 0) {
-      throw new BackupError('lineTooLong');
+      throw new BackupError('line_too_long');
     }
     const bytes = await file.readBytes(offset + buffer.length, length);
     const extendedBuffer = new Uint8Array(buffer.length + bytes.length);

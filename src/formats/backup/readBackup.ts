@@ -14,31 +14,31 @@ import {createLineReader} from './createLineReader';
 
 type BackupFile = Pick<PickedFile, 'sizeBytes' | 'readBytes'>;
 
-/** The header and the trailer each lie within this many bytes of their end. */
-const PREVIEW_BYTES = 1024;
+/** The bytes read at each end of the file to find the header and the trailer. */
+const BOUNDARY_BYTES = 1024;
 
-async function readPreviewLines(
+async function readBoundaryLines(
   file: BackupFile,
   offset: number,
 ): Promise<string[]> {
-  const bytes = await file.readBytes(offset, PREVIEW_BYTES);
+  const bytes = await file.readBytes(offset, BOUNDARY_BYTES);
   return utf8toStringLoose(bytes).trim().split('\n');
 }
 
-/** Refuses a foreign, newer or truncated file in two reads, whatever its size. */
+/** Refuses an unknown, newer or truncated file in two reads, whatever its size. */
 async function checkHeaderAndTrailer(file: BackupFile): Promise<void> {
-  const [firstLine] = await readPreviewLines(file, 0);
+  const [firstLine] = await readBoundaryLines(file, 0);
   const header = parseJson(headerSchema, firstLine);
   if (!header) {
-    throw new BackupError('unknownFormat');
+    throw new BackupError('unknown_format');
   }
   if (header.version > BACKUP_VERSION) {
-    throw new BackupError('newerVersion');
+    throw new BackupError('newer_version');
   }
-  const tailOffset = Math.max(0, file.sizeBytes - PREVIEW_BYTES);
-  const tailLines = await readPreviewLines(file, tailOffset);
+  const tailOffset = Math.max(0, file.sizeBytes - BOUNDARY_BYTES);
+  const tailLines = await readBoundaryLines(file, tailOffset);
   if (!parseJson(trailerSchema, tailLines[tailLines.length - 1])) {
-    throw new BackupError('truncated');
+    throw new BackupError('truncated_file');
   }
 }
 
@@ -57,7 +57,7 @@ export async function readBackup(
   async function readBodyLine(): Promise<BodyLine> {
     const line = parseJson(bodyLineSchema, (await reader.readLine()) ?? '');
     if (!line) {
-      throw new BackupError('invalidLine');
+      throw new BackupError('invalid_line');
     }
     return line;
   }
@@ -71,13 +71,13 @@ export async function readBackup(
     line = await readBodyLine();
   }
   if ((await reader.readLine()) !== null) {
-    throw new BackupError('invalidLine');
+    throw new BackupError('invalid_line');
   }
   if (
     countByType.run !== line.runCount ||
     countByType.shadow !== line.shadowCount ||
     countByType.settings !== 1
   ) {
-    throw new BackupError('countMismatch');
+    throw new BackupError('count_mismatch');
   }
 }

@@ -135,23 +135,25 @@ export function createGpxHandler(): XmlHandler {
     },
 
     getActivity() {
-      if (hasRoute && tracks.every(each => each.points.length === 0)) {
+      if (hasRoute && tracks.every(({points}) => points.length === 0)) {
         throw new ImportError('route_only');
       }
       const timedTracks = tracks
-        .filter(each => each.startMs !== null)
+        .filter(({startMs}) => startMs !== null)
         .sort((first, second) => (first.startMs ?? 0) - (second.startMs ?? 0));
       return {
         name: timedTracks[0]?.name || documentName,
         utcOffsetMinutes: timedTracks[0]?.utcOffsetMinutes ?? null,
-        sports: timedTracks.map(each => each.sport),
+        sports: timedTracks.map(({sport}) => sport),
         points: (timedTracks.length > 0 ? timedTracks : tracks).flatMap(
-          each => each.points,
+          ({points}) => points,
         ),
         laps: [],
         pauses: [],
-        totalMeters: sumTotals(timedTracks.map(each => each.totalMeters)),
-        timerSeconds: sumTotals(timedTracks.map(each => each.timerSeconds)),
+        totalMeters: sumTotals(timedTracks.map(({totalMeters}) => totalMeters)),
+        timerSeconds: sumTotals(
+          timedTracks.map(({timerSeconds}) => timerSeconds),
+        ),
       };
     },
   };

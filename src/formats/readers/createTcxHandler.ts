@@ -9,7 +9,7 @@ import {
 import type {ActivityPoint, Lap} from '../activity/types';
 import type {XmlHandler} from './types';
 
-/** Reads the laps of every <Activity>. A <Course> has invented times. */
+/** Reads the laps of every <Activity>. A <Course> has synthetic timestamps. */
 export function createTcxHandler(): XmlHandler {
   const points: ActivityPoint[] = [];
   const laps: Lap[] = [];
@@ -96,7 +96,7 @@ export function createTcxHandler(): XmlHandler {
       }
       return {
         name: notes,
-        // "Z" says nothing about the local time.
+        // An offset of 0 ("Z") does not identify the local time zone.
         utcOffsetMinutes: utcOffsetMinutes || null,
         sports,
         points,

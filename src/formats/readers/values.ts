@@ -5,7 +5,7 @@ import type {ActivityPoint} from '../activity/types';
 
 /**
  * A year-first date, a time and an optional zone: ISO 8601 and its common
- * respellings. `Date.parse` is not used, because it guesses the order of day
+ * respellings. `Date.parse` is not used, because it infers the order of day
  * and month, differs by engine and reads a missing zone as the phone's.
  */
 const TIMESTAMP_PATTERN =

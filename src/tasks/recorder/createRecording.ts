@@ -1,11 +1,11 @@
-import {EMPTY_LIVE_ROUTE} from '../../domain/route';
+import {EMPTY_LIVE_ROUTE} from '../../domain/liveRoute';
 import {createRunState} from '../../domain/run/createRunState';
 import {getRunStatus} from '../../domain/run/getRunStatus';
 import {isOutage} from '../../domain/run/measurements';
 import {stepRun} from '../../domain/run/stepRun';
 import {hasPosition} from '../../domain/samples';
 import {getPositionAtMeters} from '../../domain/track';
-import {createFinishedRecord} from './createFinishedRecord';
+import {createFinishedRecordIncrementally} from './createFinishedRecordIncrementally';
 import {createRunLog} from './createRunLog';
 import {playCues} from './playCues';
 import {readClock} from './readClock';
@@ -28,7 +28,7 @@ const TICK_MS = 1000;
 export interface FinishedRun {
   /** The write of the checkpoint that holds the result. Never rejects. */
   checkpointWrite: Promise<void>;
-  record: Incremental<RunRecord>;
+  recordComputation: Incremental<RunRecord>;
 }
 
 export interface RecordingOptions {
@@ -50,8 +50,8 @@ export interface Recording {
   stopTicks(): void;
 }
 
-/** A one-time announcement. It is saved at once, so that recovery skips it. */
-function isMilestone(effect: RunEffect): boolean {
+/** Forces a checkpoint, so that a recovered run does not repeat the cue. */
+function isOneTimeAnnouncement(effect: RunEffect): boolean {
   return (
     effect.kind === 'split' ||
     (effect.kind === 'voice' && effect.trigger === 'halfway')
@@ -114,7 +114,7 @@ export function createRecording(
         : 0;
     const scheduledTimeMs = clock.getMonotonicTimeMs();
     cancelTick = clock.startTimer(TICK_MS - elapsedMs, () => {
-      // After a suspension, queued fixes go first, or it would be an outage.
+      // After a suspension, a tick before the queued fixes would be an outage.
       if (isOutage(clock.getMonotonicTimeMs() - scheduledTimeMs)) {
         cancelTick = clock.startTimer(TICK_MS, applyTick);
       } else {
@@ -131,7 +131,7 @@ export function createRecording(
     const wallTimeMs = clock.getWallTimeMs();
     return {
       checkpointWrite: log.writeCheckpoint('finished', result),
-      record: createFinishedRecord({
+      recordComputation: createFinishedRecordIncrementally({
         header,
         result,
         samples,
@@ -172,7 +172,7 @@ export function createRecording(
     if (
       status.phase !== previousPhase ||
       log?.isCheckpointDue() ||
-      effects.some(isMilestone)
+      effects.some(isOneTimeAnnouncement)
     ) {
       writeCheckpoint();
     }

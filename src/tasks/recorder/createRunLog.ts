@@ -1,4 +1,4 @@
-import {extendLiveRoute} from '../../domain/route';
+import {extendLiveRoute} from '../../domain/liveRoute';
 import type {
   Route,
   RunCheckpoint,

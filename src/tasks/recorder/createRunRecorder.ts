@@ -1,5 +1,5 @@
 import {createStore} from 'zustand/vanilla';
-import {restoreLiveRouteIncrementally} from '../../domain/route';
+import {restoreLiveRouteIncrementally} from '../../domain/liveRoute';
 import {createRunState} from '../../domain/run/createRunState';
 import {getRunStatus} from '../../domain/run/getRunStatus';
 import {runInTimeSlices} from '../../services/runInTimeSlices';
@@ -9,7 +9,7 @@ import {playCues} from './playCues';
 import {readClock} from './readClock';
 import {
   commitFinishedCheckpoints,
-  describeCheckpoint,
+  summarizeCheckpoint,
   finishRecoveredRun,
   loadRecoveredRun,
 } from './recovery';
@@ -69,11 +69,12 @@ export function createRunRecorder(
     checkpoints = nextCheckpoints;
     const newest = checkpoints.at(0);
     store.setState({
-      recoverableRun: newest ? describeCheckpoint(newest) : null,
+      recoverableRun: newest ? summarizeCheckpoint(newest) : null,
     });
   }
 
-  async function runBetweenRuns(task: () => Promise<void>): Promise<void> {
+  /** Ignores `task` during a run, a countdown or another task. */
+  async function runUnlessBusy(task: () => Promise<void>): Promise<void> {
     if (isBusy || session.phase === 'countdown' || session.phase === 'active') {
       return;
     }
@@ -101,7 +102,7 @@ export function createRunRecorder(
     if (run) {
       await run.checkpointWrite;
     }
-    await commitRecord(run && run.record);
+    await commitRecord(run && run.recordComputation);
   }
 
   function endSession(run: FinishedRun | null): void {
@@ -177,7 +178,7 @@ export function createRunRecorder(
   function resolveCheckpoint(
     task: (checkpoint: RunCheckpoint) => Promise<void>,
   ): Promise<void> {
-    return runBetweenRuns(async () => {
+    return runUnlessBusy(async () => {
       if (checkpoints.length > 0) {
         await task(checkpoints[0]);
         setCheckpoints(checkpoints.slice(1));
@@ -200,7 +201,7 @@ export function createRunRecorder(
     },
 
     startRun: (plan, {skipCountdown} = {skipCountdown: false}) =>
-      runBetweenRuns(async () => {
+      runUnlessBusy(async () => {
         const {shadowId} = plan;
         const shadow = shadowId ? await repository.loadShadow(shadowId) : null;
         if (shadowId && !shadow) {

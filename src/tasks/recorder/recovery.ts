@@ -2,7 +2,7 @@ import {getEndSeconds, getTotalMeters} from '../../domain/analysis/trackEnd';
 import {createRunState} from '../../domain/run/createRunState';
 import {stepRun} from '../../domain/run/stepRun';
 import {runInTimeSlices} from '../../services/runInTimeSlices';
-import {createFinishedRecord} from './createFinishedRecord';
+import {createFinishedRecordIncrementally} from './createFinishedRecordIncrementally';
 import type {Incremental} from '../../domain/incremental';
 import type {RunCheckpoint, RunRecord, ShadowRecord} from '../../domain/models';
 import type {ClockReading} from '../../domain/run/runClock';
@@ -15,7 +15,7 @@ export interface RecoveredRun {
   shadow: ShadowRecord | null;
 }
 
-export function describeCheckpoint({
+export function summarizeCheckpoint({
   header,
   samples,
 }: RunCheckpoint): RecoverableRun {
@@ -39,7 +39,7 @@ export async function commitFinishedCheckpoints(
       const {shadowId} = header;
       const shadow = shadowId ? await repository.loadShadow(shadowId) : null;
       const record = await runInTimeSlices(
-        createFinishedRecord({header, result, samples, shadow}),
+        createFinishedRecordIncrementally({header, result, samples, shadow}),
         services.clock,
       );
       await repository.commitFinishedRun(record);
@@ -73,6 +73,6 @@ export function finishRecoveredRun(
   const {effects} = stepRun(state, {kind: 'finish', ...reading});
   const result = effects.find(effect => effect.kind === 'finish')?.result;
   return result
-    ? createFinishedRecord({header, result, samples, shadow})
+    ? createFinishedRecordIncrementally({header, result, samples, shadow})
     : null;
 }

@@ -9,15 +9,17 @@ export function startCountdown(
 ): Unsubscribe {
   let cancelTimer: Unsubscribe;
 
-  function countDown(remainingSeconds: number): void {
+  function advanceCountdown(remainingSeconds: number): void {
     if (remainingSeconds === 0) {
       onEnd();
       return;
     }
-    cancelTimer = clock.startTimer(1000, () => countDown(remainingSeconds - 1));
+    cancelTimer = clock.startTimer(1000, () =>
+      advanceCountdown(remainingSeconds - 1),
+    );
     onSecond(remainingSeconds);
   }
 
-  countDown(COUNTDOWN_SECONDS);
+  advanceCountdown(COUNTDOWN_SECONDS);
   return () => cancelTimer();
 }

@@ -1,5 +1,5 @@
 import type {RunCheckpoint} from '../../domain/models';
-import type {LiveRoute} from '../../domain/route';
+import type {LiveRoute} from '../../domain/liveRoute';
 import type {Services} from '../../services/types';
 import type {Repository} from '../../storage/types';
 import type {AudioQueue, LocationMonitor} from '../types';

@@ -1,6 +1,7 @@
 import type {RunSummary} from '../domain/models';
+import type {RunIndex} from './createRunIndex';
 
-export const MAX_START_DIFFERENCE_MS = 10_000;
+const MAX_START_DIFFERENCE_MS = 10_000;
 
 /** Formats differ in how they measure: a GPX has no odometer and no timer. */
 const MAX_RELATIVE_DIFFERENCE = 0.1;
@@ -20,4 +21,18 @@ export function isSameActivity(run: RunSummary, otherRun: RunSummary): boolean {
     isSimilar(run.distanceMeters, otherRun.distanceMeters) &&
     isSimilar(run.movingSeconds, otherRun.movingSeconds)
   );
+}
+
+/** The stored runs that are the same activity as `run`, whatever their id. */
+export async function findStoredDuplicates(
+  runIndex: RunIndex,
+  run: RunSummary,
+): Promise<RunSummary[]> {
+  const startMs = Date.parse(run.startedAt);
+  // At a month boundary, a duplicate can be in the adjacent page.
+  const candidates = new Set([
+    ...(await runIndex.readMonthRuns(startMs - MAX_START_DIFFERENCE_MS)),
+    ...(await runIndex.readMonthRuns(startMs + MAX_START_DIFFERENCE_MS)),
+  ]);
+  return [...candidates].filter(candidate => isSameActivity(candidate, run));
 }

@@ -8,7 +8,7 @@ import type {
   ShadowRecord,
 } from '../../domain/models';
 
-export function createFinishedRecord(input: {
+export function createFinishedRecordIncrementally(input: {
   header: RunHeader;
   result: RunResult;
   samples: readonly Sample[];
