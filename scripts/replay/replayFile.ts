@@ -3,6 +3,7 @@ import path from 'node:path';
 import {computeFastestSeconds} from '../../src/domain/analysis/bests';
 import {roundSeconds} from '../../src/domain/analysis/precision';
 import {computeSplits} from '../../src/domain/analysis/splits';
+import {findEstimatedSampleIndexes} from '../../src/domain/run/outageEstimates';
 import {ImportError} from '../../src/formats/ImportError';
 import {readActivity} from '../../src/formats/readActivity';
 import {systemClock} from '../../src/services/systemClock';
@@ -44,7 +45,13 @@ async function importActivityFile(filePath: string): Promise<ReplayedRun> {
   }
 }
 
-function createRunReport({result, samples}: ReplayedRun): RunReport {
+function createRunReport(
+  {result, samples}: ReplayedRun,
+  isRecording: boolean,
+): RunReport {
+  const estimatedIndexes = isRecording
+    ? findEstimatedSampleIndexes(samples)
+    : [];
   return {
     outcome: result.outcome,
     distanceMeters: result.distanceMeters,
@@ -53,7 +60,7 @@ function createRunReport({result, samples}: ReplayedRun): RunReport {
     splitSeconds: computeSplits(samples, 'km')
       .filter(split => !split.isPartial)
       .map(split => roundSeconds(split.seconds)),
-    fastestSecondsByDistance: computeFastestSeconds(samples),
+    fastestSecondsByDistance: computeFastestSeconds(samples, estimatedIndexes),
   };
 }
 
@@ -64,11 +71,11 @@ export async function replayFile(
 ): Promise<ReplayReport> {
   const filePath = path.resolve(workingDirectory, file);
   try {
-    const run =
-      path.extname(file).toLowerCase() === '.json'
-        ? await replayJsonFile(filePath)
-        : await importActivityFile(filePath);
-    return {file, ...createRunReport(run)};
+    const isRecording = path.extname(file).toLowerCase() === '.json';
+    const run = isRecording
+      ? await replayJsonFile(filePath)
+      : await importActivityFile(filePath);
+    return {file, ...createRunReport(run, isRecording)};
   } catch (error) {
     const {message} = error as Error;
     return {

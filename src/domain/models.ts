@@ -98,7 +98,7 @@ export interface RunSummary extends RunHeader, RunResult {
   comparison: RaceComparison | null;
   /**
    * The fastest time for each covered best distance, keyed by whole metres.
-   * Empty for an imported sport that is not done on foot.
+   * Excludes estimated time, and is empty for an imported non-foot sport.
    */
   fastestSecondsByDistance: Record<string, number>;
   /** Encoded outline of the route; null when the run has no route. */

@@ -3,6 +3,7 @@ import {roundMeters, roundSeconds} from './analysis/precision';
 import {analyzeRaceIncrementally, compareRace} from './analysis/race';
 import {runToCompletion} from './incremental';
 import {createRouteIncrementally, encodeThumbnail} from './route';
+import {findEstimatedSampleIndexes} from './run/outageEstimates';
 import type {Race} from './analysis/race';
 import type {Incremental} from './incremental';
 import type {
@@ -50,8 +51,12 @@ export function* createRunRecordIncrementally(
   };
   const route = yield* createRouteIncrementally(samples);
   const thumbnail = encodeThumbnail(route);
-  const fastestSecondsByDistance =
-    yield* computeFastestSecondsIncrementally(samples);
+  const estimatedIndexes =
+    input.source === 'recorded' ? findEstimatedSampleIndexes(samples) : [];
+  const fastestSecondsByDistance = yield* computeFastestSecondsIncrementally(
+    samples,
+    estimatedIndexes,
+  );
   const analysis = race && (yield* analyzeRaceIncrementally(race));
   return {
     summary: {

@@ -75,7 +75,7 @@ export function buildRunRecord(options: RunRecordOptions = {}): RunRecord {
       finalGapMeters: null,
     },
     samples,
-    source: 'recorded',
+    source: overrides.source ?? 'recorded',
     name: null,
     endedAt: getEndTime(header.startedAt, t),
     shadowTrack: shadowTrack ?? null,

@@ -24,6 +24,8 @@ export const BEST_DISTANCES: readonly BestDistance[] = [
 
 // Keeps floating-point error from extending a window across a standstill.
 const WINDOW_EPSILON_METERS = 1e-9;
+/** A window excludes an estimated interval above this fraction of its length. */
+const MAX_ESTIMATED_FRACTION = 0.02;
 
 /** The shortest duration of the windows that start at a point. */
 function findFastestFromPoint(
@@ -59,31 +61,66 @@ function mirrorTrack(points: readonly TrackPoint[]): TrackPoint[] {
 }
 
 /**
- * The shortest moving time for each best distance that `track` covers, in O(n).
+ * The shortest duration of any window; Infinity if `points` cover less.
  *
  * A window's duration is piecewise linear in its start distance, so the
  * optimum starts or ends at a point. A window that ends at a point of the
  * track starts at a point of the mirrored track.
  */
+function findFastestWindow(
+  points: readonly TrackPoint[],
+  meters: number,
+): number {
+  const coveredMeters = getTotalMeters(points) - points[0].cumMeters;
+  // A 1 mi run is stored as 1609.34 m, 4 mm short of the true distance.
+  if (coveredMeters < roundMeters(meters)) {
+    return Infinity;
+  }
+  const windowMeters = Math.min(meters, coveredMeters) - WINDOW_EPSILON_METERS;
+  return Math.min(
+    findFastestFromPoint(points, windowMeters),
+    findFastestFromPoint(mirrorTrack(points), windowMeters),
+  );
+}
+
+/** Splits `track` at each estimated interval that is longer than `maxMeters`. */
+function splitAtEstimates(
+  track: readonly TrackPoint[],
+  estimatedIndexes: readonly number[],
+  maxMeters: number,
+): TrackPoint[][] {
+  const splitIndexes = estimatedIndexes.filter(
+    index => track[index].cumMeters - track[index - 1].cumMeters > maxMeters,
+  );
+  const firstPart = [TRACK_ORIGIN].concat(track.slice(0, splitIndexes[0]));
+  const laterParts = splitIndexes.map((startIndex, partIndex) =>
+    track.slice(startIndex, splitIndexes[partIndex + 1]),
+  );
+  return [firstPart, ...laterParts];
+}
+
+/**
+ * The shortest moving time for each best distance that `track` covers, in O(n).
+ * `estimatedIndexes` lists the points whose time since the previous point was
+ * estimated and not measured.
+ */
 export function* computeFastestSecondsIncrementally(
   track: readonly TrackPoint[],
+  estimatedIndexes: readonly number[],
 ): Incremental<Record<string, number>> {
-  const totalMeters = getTotalMeters(track);
-  const points = [TRACK_ORIGIN, ...track];
-  const mirroredPoints = mirrorTrack(points);
   const fastestSecondsByDistance: Record<string, number> = {};
   for (const {key, meters} of BEST_DISTANCES) {
-    // A 1 mi run is stored as 1609.34 m, 4 mm short of the true distance.
-    if (totalMeters >= roundMeters(meters)) {
-      yield;
-      const windowMeters =
-        Math.min(meters, totalMeters) - WINDOW_EPSILON_METERS;
-      fastestSecondsByDistance[key] = roundSeconds(
-        Math.min(
-          findFastestFromPoint(points, windowMeters),
-          findFastestFromPoint(mirroredPoints, windowMeters),
-        ),
-      );
+    yield;
+    const parts = splitAtEstimates(
+      track,
+      estimatedIndexes,
+      meters * MAX_ESTIMATED_FRACTION,
+    );
+    const seconds = Math.min(
+      ...parts.map(part => findFastestWindow(part, meters)),
+    );
+    if (seconds < Infinity) {
+      fastestSecondsByDistance[key] = roundSeconds(seconds);
     }
   }
   return fastestSecondsByDistance;
@@ -91,6 +128,9 @@ export function* computeFastestSecondsIncrementally(
 
 export function computeFastestSeconds(
   track: readonly TrackPoint[],
+  estimatedIndexes: readonly number[] = [],
 ): Record<string, number> {
-  return runToCompletion(computeFastestSecondsIncrementally(track));
+  return runToCompletion(
+    computeFastestSecondsIncrementally(track, estimatedIndexes),
+  );
 }

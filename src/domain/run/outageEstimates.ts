@@ -1,6 +1,8 @@
 import {getDistanceMeters} from '../geo';
 import {getMetersAtSeconds, getSecondsAtMeters} from '../track';
 import {getDisplacementSpeed} from './fixFilter';
+import {isOutage} from './measurements';
+import type {Sample} from '../models';
 import type {TimedFix} from './fixFilter';
 import type {PendingPause, RunState} from './types';
 
@@ -50,6 +52,26 @@ export function estimateRestartTimeMs(
   }
   const runningMs = Math.round(Math.max(...estimatedSeconds) * 1000);
   return Math.max(before.timeMs, after.timeMs - runningMs);
+}
+
+/**
+ * The index of each sample of a recorded run whose time since the previous one
+ * may come from `estimateRestartTimeMs`. Samples carry no such flag, but the
+ * estimate always makes an outage the first interval of a new segment.
+ */
+export function findEstimatedSampleIndexes(
+  samples: readonly Sample[],
+): number[] {
+  const indexes: number[] = [];
+  for (let index = 2; index < samples.length; index += 1) {
+    const previous = samples[index - 1];
+    const startsSegment =
+      previous.segmentIndex > samples[index - 2].segmentIndex;
+    if (startsSegment && isOutage((samples[index].t - previous.t) * 1000)) {
+      indexes.push(index);
+    }
+  }
+  return indexes;
 }
 
 /**
