@@ -78,7 +78,7 @@ async function renderScreenshots(
   directory: string,
   namePattern: RegExp,
 ): Promise<void> {
-  // npm runs a script in the project root; INIT_CWD is where it was typed.
+  // npm runs a script in the project root; INIT_CWD is where it was invoked.
   const outputDirectory = path.resolve(process.env.INIT_CWD ?? '', directory);
   const browser = await launchChromium();
   const server = await startPreviewServer();

@@ -28,7 +28,7 @@ interface LiveActivityProps {
   wallTimeMs: number;
 }
 
-/** An HTML likeness of the widget extension's lock-screen layout. */
+/** An HTML approximation of the widget extension's lock-screen layout. */
 export function LiveActivity({
   payload,
   wallTimeMs,

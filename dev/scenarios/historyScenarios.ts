@@ -60,6 +60,21 @@ export const HISTORY_SCENARIOS: Scenario[] = [
     },
   },
   {
+    name: 'history-day',
+    async runScenario({launchApp, tapControl, captureScreen}) {
+      await launchApp({
+        runs: [
+          createRun('early', 27, {name: 'Harbour'}),
+          createRun('late', 15, {seed: 8, distanceMeters: 3200}),
+        ],
+      });
+      await tapControl('History');
+      await tapControl('Progress');
+      await tapControl(/^9 January/);
+      await captureScreen('two-runs');
+    },
+  },
+  {
     name: 'history-faults',
     async runScenario({launchApp, tapControl, corruptKey, captureScreen}) {
       await launchApp();
@@ -69,8 +84,8 @@ export const HISTORY_SCENARIOS: Scenario[] = [
       await tapControl('History');
       await tapControl(/, Win,/);
       await captureScreen('result-deleted-shadow');
-      await launchApp({runs: [createRun('damaged', 3, {})]});
-      await corruptKey(`${RUN_DETAIL_PREFIX}damaged`);
+      await launchApp({runs: [createRun('corrupt', 3, {})]});
+      await corruptKey(`${RUN_DETAIL_PREFIX}corrupt`);
       await tapControl('History');
       await tapControl(/^Free run/);
       await captureScreen('result-unreadable');

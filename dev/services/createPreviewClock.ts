@@ -44,7 +44,7 @@ export function createPreviewClock({
     }
   }
 
-  async function followRealTime(): Promise<void> {
+  async function advanceInRealTime(): Promise<void> {
     let previousTimeMs = Date.now();
     while (!signal.aborted) {
       const elapsedMs = Date.now() - previousTimeMs;
@@ -56,7 +56,7 @@ export function createPreviewClock({
       await new Promise(resolve => setTimeout(resolve, STEP_INTERVAL_MS));
     }
   }
-  followRealTime();
+  advanceInRealTime();
 
   return {
     getWallTimeMs: clock.getWallTimeMs,

@@ -16,7 +16,6 @@ const server = await createServer({
     host: '127.0.0.1',
     port: 0,
     watch: {ignored: ['**']},
-
     forwardConsole: false,
   },
 });

@@ -1,5 +1,6 @@
-import {useState, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {Button, type ButtonProps} from './Button';
+import {useAsyncAction} from './useAsyncAction';
 
 interface AsyncButtonProps extends Omit<ButtonProps, 'onPress' | 'isBusy'> {
   /** Must not reject. */
@@ -11,13 +12,6 @@ export function AsyncButton({
   onPress,
   ...buttonProps
 }: AsyncButtonProps): ReactNode {
-  const [isBusy, setIsBusy] = useState(false);
-
-  async function runAction(): Promise<void> {
-    setIsBusy(true);
-    await onPress();
-    setIsBusy(false);
-  }
-
-  return <Button {...buttonProps} isBusy={isBusy} onPress={runAction} />;
+  const {runAction, isPending} = useAsyncAction(onPress);
+  return <Button {...buttonProps} isBusy={isPending} onPress={runAction} />;
 }

@@ -6,7 +6,7 @@ import {
   SpotIllustration,
   type IllustrationName,
 } from './illustrations/SpotIllustration';
-import {useIsCompactWindow} from './Screen';
+import {useIsCompactWindow} from './screenLayout';
 
 interface EmptyStateProps extends PropsWithChildren {
   illustration: IllustrationName;

@@ -28,7 +28,7 @@ export function IconButton({
     <Touchable
       aria-label={label}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[isRaised && surface, styles.button]}>
       <Icon name={icon} size={24} color={isDisabled ? 'divider' : color} />
     </Touchable>

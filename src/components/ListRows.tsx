@@ -74,7 +74,7 @@ export function ActionRow({
     <Touchable
       aria-label={rowProps.title}
       accessibilityHint={rowProps.detail}
-      onPress={() => onPress()}>
+      onPress={onPress}>
       <ListRow {...rowProps} color={isDestructive ? 'loss' : undefined}>
         {!isDestructive && <Icon name="chevron-right" color="secondaryText" />}
       </ListRow>

@@ -1,58 +1,14 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {
-  formatDistance,
-  formatDuration,
-  formatAveragePace,
-  UNKNOWN_TIME,
-} from '../domain/format';
-import type {Units} from '../domain/models';
-import type {ColorName} from '../theme/colors';
+import {UNKNOWN_TIME} from '../domain/format';
 import {AppText} from './AppText';
+import {NumberText} from './NumberText';
 import {useMeasuredSize} from './useMeasuredSize';
 
-const MIN_UNIT_SIZE = 13;
 /** The mean character width of the number font, as a fraction of its size. */
 const CHARACTER_WIDTH_RATIO = 0.5;
 const UNIT_CHARACTER_WIDTH = 8;
 const METRIC_GAP = 13;
-
-interface NumberTextProps {
-  value: string;
-  unit?: string;
-  size: number;
-  color?: ColorName;
-  unitColor?: ColorName;
-}
-
-/** A large number with a smaller unit on the same baseline. */
-export function NumberText({
-  value,
-  unit,
-  size,
-  color = 'text',
-  unitColor = 'secondaryText',
-}: NumberTextProps): ReactNode {
-  const unitSize = Math.max(MIN_UNIT_SIZE, Math.round(size * 0.44));
-  return (
-    <AppText
-      variant="number"
-      color={color}
-      numberOfLines={1}
-      adjustsFontSizeToFit
-      style={[{fontSize: size}, value === UNKNOWN_TIME && styles.unknown]}>
-      {value}
-      {unit && (
-        <AppText
-          variant="number"
-          color={unitColor}
-          style={[styles.unit, {fontSize: unitSize}]}>
-          {` ${unit}`}
-        </AppText>
-      )}
-    </AppText>
-  );
-}
 
 export interface MetricValue {
   label: string;
@@ -90,7 +46,7 @@ interface MetricRowProps {
 }
 
 function getFittingSize(metrics: MetricValue[], width: number): number {
-  // An unknown pace counts as a usual one, so that a stop changes no size.
+  // An unknown pace counts as "0:00", so that a stop does not change the size.
   const digitCount = metrics
     .map(metric => (metric.value === UNKNOWN_TIME ? '0:00' : metric.value))
     .join('').length;
@@ -116,27 +72,7 @@ export function MetricRow({metrics, size}: MetricRowProps): ReactNode {
   );
 }
 
-export function getRunMetrics(
-  meters: number,
-  seconds: number,
-  units: Units,
-  paceLabel = 'Pace',
-): MetricValue[] {
-  return [
-    {label: 'Distance', value: formatDistance(meters, units), unit: units},
-    {label: 'Time', value: formatDuration(seconds)},
-    {
-      label: paceLabel,
-      value: formatAveragePace(meters, seconds, units),
-      unit: `/${units}`,
-    },
-  ];
-}
-
 const styles = StyleSheet.create({
-  // Without spacing, the font joins two hyphens into one bar.
-  unknown: {letterSpacing: 0.6},
-  unit: {letterSpacing: 0},
   row: {flexDirection: 'row', gap: METRIC_GAP},
   metric: {flexGrow: 1, flexShrink: 1, alignItems: 'center'},
 });

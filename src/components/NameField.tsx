@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, TextInput} from 'react-native';
-import {getNameLength, MAX_NAME_LENGTH, truncateName} from '../domain/names';
+import {limitNameEdit} from '../domain/nameEdit';
+import {getNameLength, MAX_NAME_LENGTH} from '../domain/names';
 import {layout} from '../theme/layout';
 import {fonts} from '../theme/typography';
 import {useTheme} from '../theme/useTheme';
@@ -40,7 +41,7 @@ export function NameField({
         <TextInput
           aria-label="Name"
           value={value}
-          onChangeText={text => onChange(truncateName(text.trimStart()))}
+          onChangeText={text => onChange(limitNameEdit(value, text))}
           onSubmitEditing={onSubmit}
           placeholder={placeholder}
           placeholderTextColor={colors.secondaryText}

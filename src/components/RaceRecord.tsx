@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import type {RunSummary, ShadowSummary} from '../domain/models';
 import {useTheme} from '../theme/useTheme';
 import {AppText} from './AppText';
-import {NumberText} from './Metric';
+import {NumberText} from './NumberText';
 import {Row} from './Row';
 
 export function formatRecord({wins, losses}: ShadowSummary): string {

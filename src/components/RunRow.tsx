@@ -11,7 +11,7 @@ import type {Outcome, RunSummary, Units} from '../domain/models';
 import type {ColorName} from '../theme/colors';
 import {useTheme} from '../theme/useTheme';
 import {AppText} from './AppText';
-import {NumberText} from './Metric';
+import {NumberText} from './NumberText';
 import {RouteThumbnail} from './RouteThumbnail';
 import {Fill, Row} from './Row';
 
@@ -21,7 +21,7 @@ const OUTCOME_BADGES: Record<Outcome, {text: string; color: ColorName}> = {
   free: {text: 'Free run', color: 'secondaryText'},
 };
 
-interface RunRowProps {
+export interface RunRowProps {
   run: RunSummary;
   dayText: string;
   /** A line above the distance, such as the run's name. */

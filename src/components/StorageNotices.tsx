@@ -27,19 +27,14 @@ export function UnsavedRunBanner(): ReactNode {
         title="Run not saved yet"
         message="Free up space on your iPhone, and keep Yesterpace open until it saves."
         trailing={
-          <AsyncButton
-            variant="text"
-            label="Retry"
-
-            onPress={retrySave}
-          />
+          <AsyncButton variant="text" label="Retry" onPress={retrySave} />
         }
       />
     )
   );
 }
 
-/** Reports damage found at launch. Later finds are reported where they occur. */
+/** Reports records that are unreadable at launch. Screens report later ones. */
 export function useUnreadableRecordsToast(): void {
   const {repository} = useTasks();
   const isLoadingRuns = useRepositoryState(state => state.isLoadingRuns);

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
 import {layout} from '../theme/layout';
@@ -8,6 +9,8 @@ import {Banner} from './Banner';
 export const SAVE_ERROR_TITLE = 'Couldn’t save';
 export const SAVE_ERROR_MESSAGE =
   'Your iPhone may be out of space. Free some up and try again.';
+
+const NO_ANIMATION = {type: 'timing', duration: 0} as const;
 
 const toastConfig: ToastConfig = {
   success: ({text1}) =>
@@ -26,7 +29,16 @@ const toastConfig: ToastConfig = {
 
 /** Native sheets cover toasts, so a sheet shows its errors inline. */
 export function ToastHost(): ReactNode {
-  return <Toast config={toastConfig} topOffset={useSafeAreaInsets().top} />;
+  const topOffset = useSafeAreaInsets().top;
+  // The library uses React Native's Animated, which ignores Reduce Motion.
+  const animationConfig = useReducedMotion() ? NO_ANIMATION : undefined;
+  return (
+    <Toast
+      config={toastConfig}
+      topOffset={topOffset}
+      animationConfig={animationConfig}
+    />
+  );
 }
 
 export function showSuccessToast(title: string): void {

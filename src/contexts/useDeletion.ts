@@ -2,10 +2,10 @@ import {useMemo} from 'react';
 import {showErrorToast} from '../components/Toasts';
 import type {ShadowSummary} from '../domain/models';
 import type {Confirmation} from '../services/types';
-import {useServices} from './ServicesContext';
 import {useTasks} from './TasksContext';
+import {useConfirmation} from './useConfirmation';
 
-/** Each method asks first, and resolves to true when the data was removed. */
+/** Each method asks for confirmation, and resolves to true when the data was removed. */
 export interface Deletion {
   deleteRun(runId: string): Promise<boolean>;
   discardRun(runId: string): Promise<boolean>;
@@ -34,7 +34,7 @@ const DELETE_ALL_DATA: Confirmation = {
 };
 
 export function useDeletion(): Deletion {
-  const {dialogs} = useServices();
+  const confirmAction = useConfirmation();
   const {repository, recorder} = useTasks();
 
   return useMemo(() => {
@@ -42,7 +42,7 @@ export function useDeletion(): Deletion {
       confirmation: Confirmation,
       removeData: () => Promise<void>,
     ): Promise<boolean> {
-      if (!(await dialogs.confirmAction(confirmation))) {
+      if (!(await confirmAction(confirmation))) {
         return false;
       }
       try {
@@ -78,5 +78,5 @@ export function useDeletion(): Deletion {
           await recorder.prepareRecovery();
         }),
     };
-  }, [dialogs, repository, recorder]);
+  }, [confirmAction, repository, recorder]);
 }

@@ -1,4 +1,5 @@
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
+import {useRootNavigation} from '../navigation/useRootNavigation';
 import {useLeaveConfirmation} from './useLeaveConfirmation';
 
 interface FormSubmissionOptions {
@@ -20,6 +21,7 @@ export function useFormSubmission({
   saveForm,
   onSaved,
 }: FormSubmissionOptions): FormSubmission {
+  const navigation = useRootNavigation();
   const [status, setStatus] = useState<
     'editing' | 'saving' | 'saved' | 'failed'
   >('editing');
@@ -32,13 +34,14 @@ export function useFormSubmission({
     confirmLabel: 'Discard',
   });
 
-  // `onSaved` navigates, so it runs after the render that lifts the guard.
+  // `onSaved` navigates, so it runs after the render that disables the
+  // confirmation, and not if the screen was closed during the save.
   const handleSaved = useEffectEvent(onSaved);
   useEffect(() => {
-    if (status === 'saved') {
+    if (status === 'saved' && navigation.isFocused()) {
       handleSaved();
     }
-  }, [status]);
+  }, [status, navigation]);
 
   async function submitForm(): Promise<void> {
     if (isLocked.current) {

@@ -9,8 +9,8 @@ interface TransferScreenOptions {
 }
 
 /**
- * Ties an import, backup or restore to its screen, so that it cannot continue
- * into a run or into "Delete all data".
+ * Cancels an import, backup or restore when its screen closes, so that it never
+ * runs concurrently with a recording or with "Delete all data".
  */
 export function useTransferScreen({
   isRunning,

@@ -4,7 +4,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {AppText} from '../components/AppText';
 import {BackgroundFade} from '../components/Gradient';
 import {Icon, type IconName} from '../components/Icon';
-import {useBottomMargin} from '../components/Screen';
+import {useBottomMargin} from '../components/screenLayout';
 import {Touchable} from '../components/Touchable';
 import {layout} from '../theme/layout';
 import {useTheme} from '../theme/useTheme';

@@ -20,6 +20,7 @@ import {LicencesScreen} from '../screens/Settings/LicencesScreen';
 import {PrivacyScreen} from '../screens/Settings/PrivacyScreen';
 import {ShadowDetailScreen} from '../screens/ShadowDetail/ShadowDetailScreen';
 import {ChangeCharacterSheet} from '../screens/sheets/ChangeCharacterSheet';
+import {DayRunsSheet} from '../screens/sheets/DayRunsSheet';
 import {HeadStartSheet} from '../screens/sheets/HeadStartSheet';
 import {NewShadowSheet} from '../screens/sheets/NewShadowSheet';
 import {
@@ -29,8 +30,8 @@ import {
 import {RunTargetSheet} from '../screens/sheets/RunTargetSheet';
 import {ShadowPickerSheet} from '../screens/sheets/ShadowPickerSheet';
 import {useTheme} from '../theme/useTheme';
-import {followHome} from './followHome';
-import {followRecorder} from './followRecorder';
+import {syncRouteWithRecorder} from './syncRouteWithRecorder';
+import {syncSignalPreview} from './syncSignalPreview';
 import {TabNavigator} from './TabNavigator';
 import type {RootStackParamList} from './types';
 
@@ -50,9 +51,12 @@ export function RootNavigator(): ReactNode {
   }, [isDark, colors]);
 
   useUnreadableRecordsToast();
-  useEffect(() => followRecorder(navigator, recorder), [navigator, recorder]);
   useEffect(
-    () => followHome(navigator, locationMonitor),
+    () => syncRouteWithRecorder(navigator, recorder),
+    [navigator, recorder],
+  );
+  useEffect(
+    () => syncSignalPreview(navigator, locationMonitor),
     [navigator, locationMonitor],
   );
 
@@ -88,6 +92,7 @@ export function RootNavigator(): ReactNode {
               <Stack.Screen name="HeadStart" component={HeadStartSheet} />
               <Stack.Screen name="RunTarget" component={RunTargetSheet} />
               <Stack.Screen name="NewShadow" component={NewShadowSheet} />
+              <Stack.Screen name="DayRuns" component={DayRunsSheet} />
               <Stack.Screen name="RenameRun" component={RenameRunSheet} />
               <Stack.Screen name="RenameShadow" component={RenameShadowSheet} />
               <Stack.Screen

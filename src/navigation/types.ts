@@ -30,6 +30,7 @@ export type RootStackParamList = {
   HeadStart: undefined;
   RunTarget: undefined;
   NewShadow: undefined;
+  DayRuns: {dayText: string; runIds: string[]};
   RenameRun: {runId: string};
   RenameShadow: {shadowId: string};
   ChangeCharacter: {shadowId: string};

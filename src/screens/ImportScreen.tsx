@@ -8,7 +8,8 @@ import {EmptyState} from '../components/EmptyState';
 import {BackHeader, SectionHeader} from '../components/Headers';
 import {Icon, type IconName} from '../components/Icon';
 import {Fill, Row} from '../components/Row';
-import {Screen, ScrollScreen, useContentStyle} from '../components/Screen';
+import {Screen, ScrollScreen} from '../components/Screen';
+import {useContentStyle} from '../components/screenLayout';
 import {showErrorToast} from '../components/Toasts';
 import {Touchable} from '../components/Touchable';
 import {TransferCard} from '../components/TransferCard';
@@ -38,7 +39,13 @@ const STATUS_STYLES: Record<
   failed: {icon: 'alert-circle', color: 'loss', text: 'Not imported'},
 };
 
-function FileCard({file}: {file: ImportFileResult}): ReactNode {
+interface FileCardProps {
+  file: ImportFileResult;
+  /** False during an import, which Result's actions would have to cancel. */
+  canOpenRun: boolean;
+}
+
+function FileCard({file, canOpenRun}: FileCardProps): ReactNode {
   const navigation = useRootNavigation();
   const surface = useCardSurface();
   const units = useUnits();
@@ -67,11 +74,11 @@ function FileCard({file}: {file: ImportFileResult}): ReactNode {
           {detail}
         </AppText>
       </Fill>
-      {run && <Icon name="chevron-right" color="secondaryText" />}
+      {run && canOpenRun && <Icon name="chevron-right" color="secondaryText" />}
     </Row>
   );
 
-  return run ? (
+  return run && canOpenRun ? (
     <Touchable
       aria-label={`${file.fileName}: ${text}`}
       onPress={() => navigation.navigate('Result', {runId: run.id})}
@@ -152,7 +159,9 @@ export function ImportScreen(): ReactNode {
         contentContainerStyle={contentStyle}
         data={files}
         keyExtractor={(_, index) => String(index)}
-        renderItem={({item}) => <FileCard file={item} />}
+        renderItem={({item}) => (
+          <FileCard file={item} canOpenRun={!isRunning} />
+        )}
         ListHeaderComponent={
           isRunning ? (
             <TransferCard title="Importing" fraction={progressFraction} />

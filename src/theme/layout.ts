@@ -5,6 +5,8 @@ export const layout = {
   cardRadius: 16,
   controlRadius: 12,
   touchTarget: 44,
+  /** For the controls of Active run. */
+  runTouchTarget: 70,
   tabBarHeight: 68,
   /** Windows below this height, such as the iPhone SE's, use smaller sizes. */
   compactWindowHeight: 740,

@@ -1,5 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {buildShadowRecord} from '../builders';
+import {buildRunRecord, buildShadowRecord} from '../builders';
 import {
   performAction,
   renderApp,
@@ -128,6 +128,18 @@ export function renderRace(options: RenderOptions = {}) {
     ...options,
     settings: {selectedShadowId: MORNING.summary.id, ...options.settings},
   });
+}
+
+/** Opens a win against `MORNING`. The stack is Tabs, Shadow detail, Result. */
+export async function openResultFromShadow() {
+  const race = buildRunRecord({
+    distanceMeters: 1500,
+    movingSeconds: 450,
+    shadowTrack: MORNING.track,
+  });
+  const app = await renderApp({runs: [race], shadows: [MORNING]});
+  await pressControls('Shadows', /^Morning/, /, Win, /);
+  return app;
 }
 
 /** Makes every write fail as on a full disk, until the result is called. */

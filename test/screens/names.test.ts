@@ -44,6 +44,32 @@ describe('Create Shadow', () => {
     expect(screen.getByText('30/30')).toBeOnTheScreen();
   });
 
+  test('an insertion into a full name does not remove its end', async () => {
+    await openForm();
+    enterName('Wednesday Windmill Marathon 30');
+
+    enterName('Wednesday X Windmill Marathon 30');
+
+    expect(getNameField()).toHaveDisplayValue('Wednesday Windmill Marathon 30');
+  });
+
+  test('a long insertion is truncated to the remaining length', async () => {
+    await openForm();
+    enterName('Park loop');
+
+    enterName(`Park ${'x'.repeat(40)}loop`);
+
+    expect(getNameField()).toHaveDisplayValue(`Park ${'x'.repeat(21)}loop`);
+  });
+
+  test('deleting the first word keeps the space after it', async () => {
+    await openForm();
+
+    enterName(' of 5 Jan 2026');
+
+    expect(getNameField().props.value).toBe(' of 5 Jan 2026');
+  });
+
   test('keeps an emoji whole as the 30th character', async () => {
     await openForm();
 

@@ -1,5 +1,7 @@
 import {screen} from '@testing-library/react-native';
+import {lightColors} from '../../src/theme/colors';
 import {
+  enterName,
   failWrites,
   finishRun,
   getControl,
@@ -85,6 +87,20 @@ describe('a loss', () => {
     ]);
   });
 
+  test('without location access, Create Shadow replaces "Keep running"', async () => {
+    const app = await renderRace();
+    await app.moveRunnerWhileLocked(160, 2.9);
+
+    await app.setForeground(false);
+    app.permissions.setLocationAccess('refused');
+    await app.setForeground(true);
+
+    expect(queryControl('Keep running')).toBeNull();
+    expect(getControl('Create Shadow from this run')).toHaveStyle({
+      backgroundColor: lightColors.primary,
+    });
+  });
+
   test('opened from History does not offer "Keep running"', async () => {
     await renderLoss();
 
@@ -143,6 +159,47 @@ describe('after a failed final write', () => {
 
     expect(screen.getByText('Couldn’t save')).toBeOnTheScreen();
     expect(getControl('Retry')).toBeEnabled();
+  });
+
+  test('a name given before Retry is stored with the run', async () => {
+    const {app, restoreWrites} = await renderUnsavedRun();
+    await pressControls('Name this run');
+    enterName('Harbour');
+    await pressControls('Save');
+    restoreWrites();
+
+    await pressControls('Retry');
+    await app.relaunchApp();
+    await pressControls('History');
+
+    expect(getRunLabels()).toEqual([expect.stringMatching(/^Harbour, /)]);
+  });
+
+  test('the run can be exported', async () => {
+    const {app} = await renderUnsavedRun();
+
+    await pressControls('Export GPX');
+
+    expect(app.files.exportedFiles).toMatchObject([{isShared: true}]);
+  });
+
+  test('the run can become a Shadow once writes succeed', async () => {
+    const {restoreWrites} = await renderUnsavedRun();
+    restoreWrites();
+
+    await pressControls('Create Shadow from this run', 'Save');
+
+    expect(getControl(/^Shadow of .*, 0.30 km/)).toBeOnTheScreen();
+  });
+
+  test('deleting the run removes Retry', async () => {
+    const {restoreWrites} = await renderUnsavedRun();
+    restoreWrites();
+
+    await pressControls('Delete run');
+
+    expect(getControl('Start run')).toBeOnTheScreen();
+    expect(queryControl('Retry')).toBeNull();
   });
 
   test('Home also offers Retry', async () => {

@@ -102,7 +102,27 @@ describe('History', () => {
     expect(screen.getByText('Yesterday, 07:00')).toBeOnTheScreen();
   });
 
-  test('the personal best and the calendar follow a deletion', async () => {
+  test('a calendar day with two runs can open the earlier one', async () => {
+    const eveningRun = buildRunRecord({startedAt: '2026-06-09T18:00:00.000Z'});
+    await openHistory({runs: [FAST_RUN, eveningRun]});
+
+    await pressControls('Progress', /^9 June/, /^Fast, Free run, 07:00/);
+
+    expect(screen.getByText('Yesterday, 07:00')).toBeOnTheScreen();
+  });
+
+  test('the calendar reaches the month of a run dated in the future', async () => {
+    const futureRun = buildRunRecord({startedAt: '2026-07-03T07:00:00.000Z'});
+    await openHistory({runs: [futureRun]});
+
+    await pressControls('Progress', 'Next month');
+
+    expect(getControl(/^3 July/)).toBeOnTheScreen();
+    expect(getControl('Next month')).toBeDisabled();
+    expect(getControl('Previous month')).toBeEnabled();
+  });
+
+  test('the personal best and the calendar update after a deletion', async () => {
     await openHistory();
 
     await performVoiceOverAction(/^Fast/, 'delete');
@@ -112,7 +132,7 @@ describe('History', () => {
     expect(queryControl(/^9 June/)).toBeNull();
   });
 
-  test('Home’s weekly distance and streak follow a deletion', async () => {
+  test('Home’s weekly distance and streak update after a deletion', async () => {
     await renderApp({runs: [SLOW_RUN, FAST_RUN]});
     expect(screen.getByLabelText('This week 1.2 km')).toBeOnTheScreen();
     expect(screen.getByLabelText('Streak 2 weeks')).toBeOnTheScreen();

@@ -84,6 +84,17 @@ test('the test signal plays at the chosen volume', async () => {
   ]);
 });
 
+test('a volume change without a drag is stored', async () => {
+  const app = await openSettings();
+
+  fireEvent(screen.getByLabelText('Signal volume'), 'valueChange', 0.95);
+  await waitUntilIdle();
+  await app.relaunchApp();
+  await pressControls('Settings');
+
+  expect(screen.getByText('95%')).toBeOnTheScreen();
+});
+
 test('a setting that cannot be saved is reported', async () => {
   failWrites(await openSettings());
 

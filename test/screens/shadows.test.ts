@@ -133,6 +133,17 @@ describe('a pace Shadow', () => {
     expect(getControl('Save')).toBeDisabled();
   });
 
+  test('in miles, names a fastest pace that is within the limit', async () => {
+    await openShadows({shadows: [], settings: {units: 'mi'}});
+    await pressControls('New Shadow', 'From a steady pace');
+
+    await selectWheelOption('Minutes', '5 min');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'Too fast. Choose a pace of 3:14 /mi or slower.',
+    );
+  });
+
   test('has no route map', async () => {
     await openForm('25 min');
 

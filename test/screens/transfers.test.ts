@@ -5,6 +5,7 @@ import {
   getRunLabels,
   MORNING,
   pressControls,
+  queryControl,
 } from '../app/actions';
 import {performAction, renderApp} from '../app/renderApp';
 import {buildRunRecord} from '../builders';
@@ -62,13 +63,14 @@ describe('import', () => {
   });
 
   /** Returns the function that lets the import continue. */
-  async function startBlockedImport() {
+  async function startBlockedImport(earlierFiles: PickedFiles = []) {
     const file = createFakePickedFile(RUN_FILE);
     let unblockReads = () => {};
     const readsUnblocked = new Promise<void>(resolve => {
       unblockReads = resolve;
     });
     await importFiles([
+      ...earlierFiles,
       {
         ...file,
         readBytes: (offset, length) =>
@@ -87,6 +89,17 @@ describe('import', () => {
 
     expect(screen.getByText('Cancelled')).toBeOnTheScreen();
     expect(getHeading('0 runs imported')).toBeOnTheScreen();
+  });
+
+  test('an imported run opens only after the import has ended', async () => {
+    const unblockReads = await startBlockedImport([
+      {...RUN_FILE, name: 'first.gpx'},
+    ]);
+    expect(queryControl(/^first.gpx/)).toBeNull();
+
+    await performAction(unblockReads);
+
+    expect(getControl('first.gpx: Imported')).toBeOnTheScreen();
   });
 
   test('leaving the screen stops an import in progress', async () => {
@@ -115,7 +128,7 @@ describe('backup', () => {
     return {app, backupFile: {name, content: text}};
   }
 
-  async function restoreOnNewPhone(files: PickedFiles) {
+  async function restoreOnNewDevice(files: PickedFiles) {
     const app = await renderApp();
     app.files.setPickedFiles(files);
     await pressControls('Settings', 'Back up and restore');
@@ -132,7 +145,7 @@ describe('backup', () => {
     const {backupFile} = await createBackup();
     screen.unmount();
 
-    await restoreOnNewPhone([backupFile]);
+    await restoreOnNewDevice([backupFile]);
 
     expect(
       screen.getByText('Added or updated 1 run and 1 Shadow.'),
@@ -153,7 +166,7 @@ describe('backup', () => {
   });
 
   test('names the cause when the file is not a backup', async () => {
-    await restoreOnNewPhone([RUN_FILE]);
+    await restoreOnNewDevice([RUN_FILE]);
 
     expect(screen.getByText(/isn’t a Yesterpace backup/)).toBeOnTheScreen();
   });

@@ -9,7 +9,7 @@ import Animated, {
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {CharacterAvatar} from '../../components/CharacterAvatar';
-import {NumberText} from '../../components/Metric';
+import {NumberText} from '../../components/NumberText';
 import {ProgressRing} from '../../components/ProgressRing';
 import {Screen} from '../../components/Screen';
 import {useAnimatedNumber} from '../../components/useAnimatedNumber';
@@ -17,7 +17,6 @@ import {useTasks} from '../../contexts/TasksContext';
 import type {ShadowSummary} from '../../domain/models';
 import {COUNTDOWN_SECONDS} from '../../domain/runStatus';
 import {layout} from '../../theme/layout';
-import {RUN_TOUCH_TARGET} from './RunControls';
 
 const RING_SIZE = 230;
 
@@ -107,5 +106,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginBottom: 24,
   },
-  cancel: {minHeight: RUN_TOUCH_TARGET, borderRadius: RUN_TOUCH_TARGET / 2},
+  cancel: {
+    minHeight: layout.runTouchTarget,
+    borderRadius: layout.runTouchTarget / 2,
+  },
 });

@@ -9,7 +9,7 @@ import type {GapBand} from '../../domain/progressPayload';
 import type {ColorName} from '../../theme/colors';
 import {useTheme} from '../../theme/useTheme';
 
-export const MARKER_GLIDE_MS = 900;
+export const MARKER_ANIMATION_MS = 900;
 const LANE_METERS = 50;
 const MARKER_SIZE = 36;
 
@@ -60,7 +60,7 @@ function Marker({
 }: MarkerProps): ReactNode {
   const fraction = useAnimatedNumber(
     Math.min(Math.max(trailingMeters / LANE_METERS, 0), 1),
-    MARKER_GLIDE_MS,
+    MARKER_ANIMATION_MS,
   );
   const positionStyle = useAnimatedStyle(() => ({
     transform: [{translateX: -fraction.get() * laneWidth}],

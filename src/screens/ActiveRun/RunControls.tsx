@@ -14,12 +14,12 @@ import {AppText} from '../../components/AppText';
 import {IconBadge} from '../../components/IconBadge';
 import {ProgressRing} from '../../components/ProgressRing';
 import {Row} from '../../components/Row';
-import {useIsCompactWindow} from '../../components/Screen';
+import {useIsCompactWindow} from '../../components/screenLayout';
 import {Touchable} from '../../components/Touchable';
 import {useTasks} from '../../contexts/TasksContext';
 import type {RunStatus} from '../../domain/runStatus';
+import {layout} from '../../theme/layout';
 
-export const RUN_TOUCH_TARGET = 70;
 const FINISH_HOLD_MS = 1000;
 const HINT_DURATION_MS = 2500;
 const FINISH_ACTIONS = [{name: 'finish', label: 'Finish run'}];
@@ -116,7 +116,7 @@ interface TapControlProps {
 function TapControl({label, icon, size, onPress}: TapControlProps): ReactNode {
   return (
     <View style={styles.control}>
-      <Touchable aria-label={label} onPress={() => onPress()}>
+      <Touchable aria-label={label} onPress={onPress}>
         <IconBadge icon={icon} size={size} color="onPrimary" fill="primary" />
       </Touchable>
       <AppText
@@ -132,7 +132,7 @@ function TapControl({label, icon, size, onPress}: TapControlProps): ReactNode {
 
 export function RunControls({status}: {status: RunStatus}): ReactNode {
   const {recorder} = useTasks();
-  const size = useIsCompactWindow() ? RUN_TOUCH_TARGET + 2 : 88;
+  const size = useIsCompactWindow() ? layout.runTouchTarget + 2 : 88;
   const {phase} = status;
   // A recovered run also waits for GPS, but has a distance to finish with.
   const hasNotStarted = phase === 'waitingForGps' && status.movingSeconds === 0;

@@ -3,21 +3,18 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {CharacterAvatar} from '../../components/CharacterAvatar';
+import {getRunMetrics} from '../../components/getRunMetrics';
 import {GpsPill} from '../../components/GpsPill';
 import {HeaderBar} from '../../components/Headers';
-import {
-  getRunMetrics,
-  MetricRow,
-  NumberText,
-  type MetricValue,
-} from '../../components/Metric';
+import {MetricRow, type MetricValue} from '../../components/Metric';
+import {NumberText} from '../../components/NumberText';
 import {Pill} from '../../components/Pill';
 import {Fill} from '../../components/Row';
+import {Screen} from '../../components/Screen';
 import {
-  Screen,
   useBottomMargin,
   useIsCompactWindow,
-} from '../../components/Screen';
+} from '../../components/screenLayout';
 import {showErrorToast} from '../../components/Toasts';
 import {usePermissions} from '../../contexts/usePermissions';
 import {useUnits} from '../../contexts/useSettings';

@@ -4,21 +4,21 @@ import {AppText} from '../../components/AppText';
 import {Banner, BANNER_COLORS} from '../../components/Banner';
 import {Card} from '../../components/Card';
 import {Icon} from '../../components/Icon';
-import {useIsCompactWindow} from '../../components/Screen';
+import {useIsCompactWindow} from '../../components/screenLayout';
 import {Touchable} from '../../components/Touchable';
 import {useAnnouncement} from '../../components/useAnnouncement';
 import {usePermissions} from '../../contexts/usePermissions';
+import {layout} from '../../theme/layout';
 import {useTheme} from '../../theme/useTheme';
 import type {Notice} from './getNotice';
-import {RUN_TOUCH_TARGET} from './RunControls';
 
 const MAX_FONT_SCALE = 1.15;
 
-/** Takes the place of the map. */
+/** Replaces the map. */
 function LargeNotice({tone, icon, title, message}: Notice): ReactNode {
   const {colors} = useTheme();
   const isCompact = useIsCompactWindow();
-  // Larger text leaves a small phone no room for the icon.
+  // In a compact window, the icon does not fit with a `fontScale` above 1.
   const hasIcon = useWindowDimensions().fontScale <= 1 || !isCompact;
   const text = {
     align: 'center',
@@ -87,7 +87,7 @@ export function RunNotice({notice, isLarge}: RunNoticeProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  banner: {minHeight: RUN_TOUCH_TARGET, paddingVertical: 4},
+  banner: {minHeight: layout.runTouchTarget, paddingVertical: 4},
   large: {
     flex: 1,
     alignItems: 'center',

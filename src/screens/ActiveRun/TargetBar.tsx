@@ -10,7 +10,7 @@ import {useUnits} from '../../contexts/useSettings';
 import {getRemainingText} from '../../domain/progressPayload';
 import type {TargetProgress} from '../../domain/runStatus';
 import {useTheme} from '../../theme/useTheme';
-import {MARKER_GLIDE_MS} from './GapLane';
+import {MARKER_ANIMATION_MS} from './GapLane';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 const AnimatedLine = Animated.createAnimatedComponent(Line);
@@ -30,10 +30,13 @@ export function TargetBar({progress}: {progress: TargetProgress}): ReactNode {
   const {width, onLayout} = useMeasuredSize();
   const remainingText = getRemainingText(progress, useUnits());
   const length = Math.max(0, width - 2 * RADIUS);
-  const runner = useAnimatedNumber(progress.runnerFraction, MARKER_GLIDE_MS);
+  const runner = useAnimatedNumber(
+    progress.runnerFraction,
+    MARKER_ANIMATION_MS,
+  );
   const shadow = useAnimatedNumber(
     progress.shadowFraction ?? 0,
-    MARKER_GLIDE_MS,
+    MARKER_ANIMATION_MS,
   );
   const fillProps = useAnimatedProps(() => ({
     x2: RADIUS + runner.get() * length,

@@ -6,6 +6,7 @@ export interface GapCaption {
   detail: string;
 }
 
+/** Indexed by `beepCount`. */
 const BAND_TITLES = ['ahead', 'ahead', 'closing in', 'right behind you'];
 
 export function getGapCaption(race: RaceStatus, isPaused = false): GapCaption {

@@ -2,17 +2,14 @@ import {useState, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {Card, Divider} from '../../components/Card';
 import {FieldError} from '../../components/FieldError';
+import {getRunMetrics} from '../../components/getRunMetrics';
 import {GroupLabel} from '../../components/Headers';
-import {getRunMetrics, MetricRow} from '../../components/Metric';
+import {MetricRow} from '../../components/Metric';
 import {Row} from '../../components/Row';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {DistanceWheels, PairedWheels} from '../../components/Wheels';
 import {useUnits} from '../../contexts/useSettings';
-import {
-  formatDuration,
-  formatPaceWithUnit,
-  formatTargetDistance,
-} from '../../domain/format';
+import {formatDuration, formatTargetDistance} from '../../domain/format';
 import type {Units} from '../../domain/models';
 import {
   createPaceShadow,
@@ -37,14 +34,13 @@ const WHEEL_OPTIONS = [
 
 /** The wheels keep distance and time in range, so only the pace can be wrong. */
 function describeProblem(problem: PaceShadowProblem, units: Units): string {
-  const isTooFast = problem === 'tooFast';
-  const limitSeconds = isTooFast
-    ? MIN_PACE_SHADOW_SECONDS_PER_KM
-    : MAX_PACE_SHADOW_SECONDS_PER_KM;
-  const limitText = formatPaceWithUnit(METERS_PER_UNIT.km, limitSeconds, units);
-  return isTooFast
-    ? `Too fast. Choose a pace of ${limitText} or slower.`
-    : `Too slow. Choose a pace of ${limitText} or faster.`;
+  const kmPerUnit = METERS_PER_UNIT[units] / METERS_PER_UNIT.km;
+  // Rounded towards the valid range, so that the named pace is accepted.
+  const minSeconds = Math.ceil(MIN_PACE_SHADOW_SECONDS_PER_KM * kmPerUnit);
+  const maxSeconds = Math.floor(MAX_PACE_SHADOW_SECONDS_PER_KM * kmPerUnit);
+  return problem === 'tooFast'
+    ? `Too fast. Choose a pace of ${formatDuration(minSeconds)} /${units} or slower.`
+    : `Too slow. Choose a pace of ${formatDuration(maxSeconds)} /${units} or faster.`;
 }
 
 export function CreatePaceShadowScreen(): ReactNode {

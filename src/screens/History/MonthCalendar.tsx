@@ -3,6 +3,7 @@ import {
   addMonths,
   format,
   isAfter,
+  isBefore,
   isSameDay,
   isSameMonth,
   startOfMonth,
@@ -17,15 +18,18 @@ import {Touchable} from '../../components/Touchable';
 import {useRuns} from '../../contexts/useRuns';
 import {useUnits} from '../../contexts/useSettings';
 import {useToday} from '../../contexts/useToday';
-import {getMonthGrid, groupRunsByMonth} from '../../domain/analysis/calendar';
-import {formatCount, formatDistanceWithUnit} from '../../domain/format';
+import {
+  getMonthGrid,
+  groupRunsByMonth,
+  type CalendarDay,
+} from '../../domain/analysis/calendar';
+import {formatDistanceWithUnit} from '../../domain/format';
 import {WEEKDAY_NAMES} from '../../domain/formatDate';
 import {useRootNavigation} from '../../navigation/useRootNavigation';
 import type {ColorName} from '../../theme/colors';
 import {layout} from '../../theme/layout';
 import {useTheme} from '../../theme/useTheme';
-
-type CalendarDay = NonNullable<ReturnType<typeof getMonthGrid>[number][number]>;
+import {formatTotals} from './formatTotals';
 
 const LONG_DAY_METERS = 10_000;
 
@@ -55,6 +59,15 @@ function DayCell({day, today}: {day: CalendarDay; today: Date}): ReactNode {
   const borderColor = isSameDay(day.date, today)
     ? colors.band20
     : backgroundColor;
+  const dayText = format(day.date, 'd MMMM');
+
+  function openRuns(): void {
+    if (day.runIds.length === 1) {
+      navigation.navigate('Result', {runId: day.runIds[0]});
+    } else {
+      navigation.navigate('DayRuns', {dayText, runIds: day.runIds});
+    }
+  }
 
   const tile = (
     <View style={[styles.tile, {backgroundColor, borderColor}]}>
@@ -67,8 +80,8 @@ function DayCell({day, today}: {day: CalendarDay; today: Date}): ReactNode {
 
   return hasRun ? (
     <Touchable
-      aria-label={`${format(day.date, 'd MMMM')}: ${formatDistanceWithUnit(day.distanceMeters, units)}`}
-      onPress={() => navigation.navigate('Result', {runId: day.runIds[0]})}
+      aria-label={`${dayText}: ${formatDistanceWithUnit(day.distanceMeters, units)}`}
+      onPress={openRuns}
       style={styles.cell}>
       {tile}
     </Touchable>
@@ -87,7 +100,11 @@ export function MonthCalendar(): ReactNode {
   const groups = useMemo(() => groupRunsByMonth(runs), [runs]);
   const month = addMonths<UTCDate>(startOfMonth(today), monthOffset);
   const group = groups.find(candidate => isSameMonth(candidate.month, month));
-  const oldestMonth = groups[groups.length - 1]?.month ?? month;
+  // A run can be dated in the future, for example by a wrong watch clock.
+  const hasEarlierMonth =
+    monthOffset > 0 || groups.some(other => isBefore(other.month, month));
+  const hasLaterMonth =
+    monthOffset < 0 || groups.some(other => isAfter(other.month, month));
 
   return (
     <Card style={styles.card}>
@@ -95,7 +112,7 @@ export function MonthCalendar(): ReactNode {
         <IconButton
           icon="chevron-left"
           label="Previous month"
-          isDisabled={!isAfter(month, oldestMonth)}
+          isDisabled={!hasEarlierMonth}
           onPress={() => setMonthOffset(monthOffset - 1)}
         />
         <Fill accessible role="heading">
@@ -103,15 +120,13 @@ export function MonthCalendar(): ReactNode {
             {format(month, 'MMMM yyyy')}
           </AppText>
           <AppText variant="caption" color="secondaryText" align="center">
-            {group
-              ? `${formatCount(group.runCount, 'run')} · ${formatDistanceWithUnit(group.distanceMeters, units, 1)}`
-              : 'No runs'}
+            {group ? formatTotals(group, units) : 'No runs'}
           </AppText>
         </Fill>
         <IconButton
           icon="chevron-right"
           label="Next month"
-          isDisabled={monthOffset === 0}
+          isDisabled={!hasLaterMonth}
           onPress={() => setMonthOffset(monthOffset + 1)}
         />
       </Row>

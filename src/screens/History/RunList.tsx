@@ -2,7 +2,7 @@ import {memo, useMemo, type ReactNode} from 'react';
 import {ActivityIndicator, FlatList, StyleSheet, View} from 'react-native';
 import {SectionHeader} from '../../components/Headers';
 import {describeRun, RunRow} from '../../components/RunRow';
-import {useContentStyle} from '../../components/Screen';
+import {useContentStyle} from '../../components/screenLayout';
 import {UnreadableRecordsBanner} from '../../components/StorageNotices';
 import {SwipeableCard} from '../../components/SwipeableCard';
 import {useDeletion} from '../../contexts/useDeletion';
@@ -11,8 +11,10 @@ import {useUnits} from '../../contexts/useSettings';
 import {useShadow} from '../../contexts/useShadows';
 import {useRepositoryState} from '../../contexts/useTaskState';
 import {useToday} from '../../contexts/useToday';
-import {groupRunsByMonth} from '../../domain/analysis/calendar';
-import {formatCount, formatDistanceWithUnit} from '../../domain/format';
+import {
+  groupRunsByMonth,
+  type MonthGroup,
+} from '../../domain/analysis/calendar';
 import {formatDayInMonth, formatMonth} from '../../domain/formatDate';
 import {getRunDate} from '../../domain/localDate';
 import type {RunSummary} from '../../domain/models';
@@ -20,9 +22,8 @@ import {useRootNavigation} from '../../navigation/useRootNavigation';
 import {layout} from '../../theme/layout';
 import {useTheme} from '../../theme/useTheme';
 import {DELETED_SHADOW_NAME} from '../Result/outcomeText';
+import {formatTotals} from './formatTotals';
 import {WeekCard} from './WeekCard';
-
-type MonthGroup = ReturnType<typeof groupRunsByMonth>[number];
 
 const RunCard = memo(function MemoizedRunCard({
   run,
@@ -50,16 +51,11 @@ const RunCard = memo(function MemoizedRunCard({
 });
 
 function MonthHeader({group}: {group: MonthGroup}): ReactNode {
-  const distanceText = formatDistanceWithUnit(
-    group.distanceMeters,
-    useUnits(),
-    1,
-  );
   return (
     <View style={styles.month}>
       <SectionHeader
         title={formatMonth(group.month, useToday())}
-        detail={`${formatCount(group.runCount, 'run')} · ${distanceText}`}
+        detail={formatTotals(group, useUnits())}
       />
     </View>
   );

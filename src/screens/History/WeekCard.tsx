@@ -1,13 +1,11 @@
-import {useMemo, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
-import {NumberText} from '../../components/Metric';
+import {NumberText} from '../../components/NumberText';
 import {Fill, Row} from '../../components/Row';
-import {useRuns} from '../../contexts/useRuns';
 import {useUnits} from '../../contexts/useSettings';
-import {useToday} from '../../contexts/useToday';
-import {getWeekSummary} from '../../domain/analysis/calendar';
+import {useWeekSummary} from '../../contexts/useWeekSummary';
 import {
   formatCount,
   formatDistance,
@@ -64,10 +62,8 @@ function DailyBars({dailyMeters, todayIndex}: DailyBarsProps): ReactNode {
 }
 
 export function WeekCard(): ReactNode {
-  const runs = useRuns();
-  const today = useToday();
   const units = useUnits();
-  const week = useMemo(() => getWeekSummary(runs, today), [runs, today]);
+  const week = useWeekSummary();
   const distanceText = formatDistance(week.distanceMeters, units, 1);
 
   return (

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {Icon} from '../../components/Icon';
-import {NumberText} from '../../components/Metric';
+import {NumberText} from '../../components/NumberText';
 import {Fill, Row} from '../../components/Row';
 import {
   DISTANCE_SHORTCUTS,

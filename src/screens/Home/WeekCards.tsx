@@ -3,11 +3,12 @@ import {StyleSheet} from 'react-native';
 import {Card} from '../../components/Card';
 import {Metric} from '../../components/Metric';
 import {Row} from '../../components/Row';
-import {useIsCompactWindow} from '../../components/Screen';
+import {useIsCompactWindow} from '../../components/screenLayout';
 import {useRuns} from '../../contexts/useRuns';
 import {useUnits} from '../../contexts/useSettings';
 import {useToday} from '../../contexts/useToday';
-import {getWeeklyStreak, getWeekSummary} from '../../domain/analysis/calendar';
+import {useWeekSummary} from '../../contexts/useWeekSummary';
+import {getWeeklyStreak} from '../../domain/analysis/calendar';
 import {formatDistance} from '../../domain/format';
 
 export function WeekCards(): ReactNode {
@@ -15,7 +16,7 @@ export function WeekCards(): ReactNode {
   const runs = useRuns();
   const today = useToday();
   const units = useUnits();
-  const week = useMemo(() => getWeekSummary(runs, today), [runs, today]);
+  const week = useWeekSummary();
   const streak = useMemo(() => getWeeklyStreak(runs, today), [runs, today]);
 
   const metrics = [

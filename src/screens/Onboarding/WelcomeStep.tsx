@@ -7,7 +7,8 @@ import type {IconName} from '../../components/Icon';
 import {IconBadge} from '../../components/IconBadge';
 import {RaceIllustration} from '../../components/illustrations/RaceIllustration';
 import {Fill, Row} from '../../components/Row';
-import {ScrollScreen, useIsCompactWindow} from '../../components/Screen';
+import {ScrollScreen} from '../../components/Screen';
+import {useIsCompactWindow} from '../../components/screenLayout';
 import {layout} from '../../theme/layout';
 
 const STEPS: {icon: IconName; title: string; detail: string}[] = [

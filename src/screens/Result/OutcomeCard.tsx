@@ -38,14 +38,14 @@ const OUTCOME_STYLES: Record<Outcome, OutcomeStyle> = {
 };
 
 /** Prevents a line break between a number and its unit. */
-function attachUnits(text: string): string {
+function insertNoBreakSpaces(text: string): string {
   return text.replace(/(\d) (km|mi|m|s)\b/g, '$1\u00a0$2');
 }
 
 interface OutcomeCardProps {
   outcome: Outcome;
   text: OutcomeText;
-  hasEntrance: boolean;
+  isAnimated: boolean;
   /** Omitted when there is no Shadow to race. */
   onRaceAgain?(): void;
 }
@@ -53,28 +53,28 @@ interface OutcomeCardProps {
 export function OutcomeCard({
   outcome,
   text,
-  hasEntrance,
+  isAnimated,
   onRaceAgain,
 }: OutcomeCardProps): ReactNode {
   const {colors} = useTheme();
   const {icon, badge, from, to} = OUTCOME_STYLES[outcome];
-  const entrance = useSharedValue(hasEntrance ? 0 : 1);
+  const entryProgress = useSharedValue(isAnimated ? 0 : 1);
   const badgeStyle = useAnimatedStyle(() => ({
     transform: [
-      {scale: entrance.get()},
-      {rotate: `${(entrance.get() - 1) * 40}deg`},
+      {scale: entryProgress.get()},
+      {rotate: `${(entryProgress.get() - 1) * 40}deg`},
     ],
   }));
   const textStyle = useAnimatedStyle(() => ({
-    opacity: Math.min(1, entrance.get()),
-    transform: [{translateX: (1 - entrance.get()) * 16}],
+    opacity: Math.min(1, entryProgress.get()),
+    transform: [{translateX: (1 - entryProgress.get()) * 16}],
   }));
 
   useEffect(() => {
-    entrance.set(
+    entryProgress.set(
       withDelay(200, withSpring(1, {duration: 600, dampingRatio: 0.6})),
     );
-  }, [entrance]);
+  }, [entryProgress]);
 
   return (
     <Card>
@@ -93,11 +93,11 @@ export function OutcomeCard({
               {text.title}
             </AppText>
             <AppText variant="strong" color="onHero">
-              {attachUnits(text.subtitle)}
+              {insertNoBreakSpaces(text.subtitle)}
             </AppText>
             {text.details.map(detail => (
               <AppText key={detail} variant="captionStrong" color="band30">
-                {attachUnits(detail)}
+                {insertNoBreakSpaces(detail)}
               </AppText>
             ))}
           </Animated.View>

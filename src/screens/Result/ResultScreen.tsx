@@ -3,15 +3,18 @@ import {AppText} from '../../components/AppText';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
+import {getRunMetrics} from '../../components/getRunMetrics';
 import {HeaderBar} from '../../components/Headers';
-import {getRunMetrics, MetricRow} from '../../components/Metric';
+import {MetricRow} from '../../components/Metric';
 import {FinishedRouteMap} from '../../components/RouteMap';
 import {Fill} from '../../components/Row';
 import {Screen, ScrollScreen} from '../../components/Screen';
 import {UnsavedRunBanner} from '../../components/StorageNotices';
+import {usePermissions} from '../../contexts/usePermissions';
 import {useRun, useRunRecord} from '../../contexts/useRuns';
 import {useUnits, useUpdateSettings} from '../../contexts/useSettings';
 import {useShadow} from '../../contexts/useShadows';
+import {useRepositoryState} from '../../contexts/useTaskState';
 import {useToday} from '../../contexts/useToday';
 import {formatDayAndTime} from '../../domain/formatDate';
 import {getRunDate} from '../../domain/localDate';
@@ -19,13 +22,17 @@ import type {RunSummary} from '../../domain/models';
 import {isDiscardOffered} from '../../domain/runRecord';
 import {getRematchSettings} from '../../domain/settings';
 import type {ScreenProps} from '../../navigation/types';
+import {useCloseWhenDeleted} from '../../navigation/useCloseWhenDeleted';
 import {useRootNavigation} from '../../navigation/useRootNavigation';
+import {CreateShadowButton} from './CreateShadowButton';
+import {DiscardOffer} from './DiscardOffer';
+import {ExportButton} from './ExportButton';
 import {GapChart} from './GapChart';
+import {KeepRunningButton} from './KeepRunningButton';
 import {NewBestsCard} from './NewBestsCard';
 import {OutcomeCard} from './OutcomeCard';
 import {DELETED_SHADOW_NAME, getOutcomeText} from './outcomeText';
-import {DiscardOffer, KeepRunningButton} from './ResultPrompts';
-import {CreateShadowButton, ExportButton, RunActionList} from './RunActions';
+import {RunActionList} from './RunActionList';
 import {SplitsCard} from './SplitsCard';
 
 function ResultHeader({
@@ -51,7 +58,7 @@ function ResultHeader({
           {dateText}
         </AppText>
       </Fill>
-      {canExport && <ExportButton run={run} />}
+      {canExport && <ExportButton runId={run.id} />}
       <Button variant="text" label="Done" onPress={navigation.goBack} />
     </HeaderBar>
   );
@@ -67,6 +74,7 @@ function Result({
   const navigation = useRootNavigation();
   const updateSettings = useUpdateSettings();
   const units = useUnits();
+  const {blockedAccess} = usePermissions();
   const {status, record} = useRunRecord(run.id);
   const shadow = useShadow(run.shadowId);
   const shadowName = shadow?.name ?? DELETED_SHADOW_NAME;
@@ -74,7 +82,8 @@ function Result({
   const passedAtMeters = analysis?.passedAtMeters ?? run.distanceMeters;
   const isUnreadable = status === 'unreadable';
   const hasRoute = run.thumbnail !== null && !isUnreadable;
-  const canKeepRunning = isJustFinished && run.outcome === 'loss';
+  const canKeepRunning =
+    isJustFinished && run.outcome === 'loss' && !blockedAccess;
 
   function prepareRematch(): void {
     updateSettings(getRematchSettings(run));
@@ -98,7 +107,7 @@ function Result({
       <OutcomeCard
         outcome={run.outcome}
         text={getOutcomeText({run, shadowName, passedAtMeters, units})}
-        hasEntrance={isJustFinished}
+        isAnimated={isJustFinished}
         onRaceAgain={shadow && prepareRematch}
       />
       {isJustFinished && isDiscardOffered(run) && <DiscardOffer run={run} />}
@@ -135,7 +144,9 @@ function Result({
 export function ResultScreen({route}: ScreenProps<'Result'>): ReactNode {
   const {runId, isJustFinished = false} = route.params;
   const run = useRun(runId);
-  // The run is gone while this screen closes after a deletion.
+  const isLoadingRuns = useRepositoryState(state => state.isLoadingRuns);
+  useCloseWhenDeleted(!run && !isLoadingRuns);
+
   return run ? (
     <Result run={run} isJustFinished={isJustFinished} />
   ) : (

@@ -4,7 +4,7 @@ import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {SectionHeader} from '../../components/Headers';
-import {NumberText} from '../../components/Metric';
+import {NumberText} from '../../components/NumberText';
 import {Fill, Row} from '../../components/Row';
 import {useUnits} from '../../contexts/useSettings';
 import {computeSplits, type Split} from '../../domain/analysis/splits';

@@ -5,6 +5,7 @@ import {
   formatTimeGain,
 } from '../../domain/format';
 import type {RaceComparison, RunSummary, Units} from '../../domain/models';
+import {hasReachedTarget} from '../../domain/raceResult';
 
 export const DELETED_SHADOW_NAME = 'Deleted Shadow';
 
@@ -47,12 +48,9 @@ function describeEarlyFinish(
   comparison: RaceComparison,
   units: Units,
 ): string[] {
-  const hasReachedTarget =
-    run.distanceMeters >= (run.targetMeters ?? Infinity) - 1 ||
-    run.movingSeconds >= (run.targetSeconds ?? Infinity);
   const runText = formatDistance(run.distanceMeters, units);
   const totalText = formatDistance(comparison.shadowTotalMeters, units);
-  return !hasReachedTarget && Number(runText) < Number(totalText)
+  return !hasReachedTarget(run) && Number(runText) < Number(totalText)
     ? [`Finished early: ${runText} of ${totalText} ${units}`]
     : [];
 }

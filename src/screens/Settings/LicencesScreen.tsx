@@ -6,7 +6,8 @@ import {Card} from '../../components/Card';
 import {BackHeader} from '../../components/Headers';
 import {Icon} from '../../components/Icon';
 import {Fill, Row} from '../../components/Row';
-import {Screen, useContentStyle} from '../../components/Screen';
+import {Screen} from '../../components/Screen';
+import {useContentStyle} from '../../components/screenLayout';
 import {Touchable} from '../../components/Touchable';
 
 function LicenceCard({title, text}: LicenceNotice): ReactNode {

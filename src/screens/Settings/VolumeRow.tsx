@@ -19,6 +19,11 @@ export function VolumeRow(): ReactNode {
   const [draggedVolume, setDraggedVolume] = useState<number | null>(null);
   const percent = Math.round((draggedVolume ?? maxVolume) * 100);
 
+  function saveVolume(volume: number): void {
+    updateSettings({maxVolume: Math.round(volume * 100) / 100});
+    setDraggedVolume(null);
+  }
+
   return (
     <View>
       <ListRow
@@ -32,11 +37,10 @@ export function VolumeRow(): ReactNode {
           value={maxVolume}
           step={0.05}
           tapToSeek
-          onValueChange={setDraggedVolume}
-          onSlidingComplete={volume => {
-            updateSettings({maxVolume: Math.round(volume * 100) / 100});
-            setDraggedVolume(null);
-          }}
+          onSlidingStart={setDraggedVolume}
+          // An adjustment without a drag, as with VoiceOver, is saved at once.
+          onValueChange={draggedVolume === null ? saveVolume : setDraggedVolume}
+          onSlidingComplete={saveVolume}
           minimumTrackTintColor={colors.switchOn}
           maximumTrackTintColor={colors.divider}
           thumbTintColor={colors.primary}

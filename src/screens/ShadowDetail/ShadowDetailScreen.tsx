@@ -2,14 +2,13 @@ import type {ReactNode} from 'react';
 import {FlatList} from 'react-native';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
-import {useCardSurface} from '../../components/Card';
 import {BackHeader} from '../../components/Headers';
 import {ActionRow, ListGroup} from '../../components/ListRows';
-import {describeRun, RunRow} from '../../components/RunRow';
-import {Screen, useContentStyle} from '../../components/Screen';
-import {Touchable} from '../../components/Touchable';
+import {RunButton} from '../../components/RunButton';
+import {Screen} from '../../components/Screen';
+import {useContentStyle} from '../../components/screenLayout';
 import {useDeletion} from '../../contexts/useDeletion';
-import {useUnits, useUpdateSettings} from '../../contexts/useSettings';
+import {useUpdateSettings} from '../../contexts/useSettings';
 import {
   useRacesByShadow,
   useShadow,
@@ -19,49 +18,21 @@ import {useToday} from '../../contexts/useToday';
 import {formatTimeGain} from '../../domain/format';
 import {formatDay} from '../../domain/formatDate';
 import {getRunDate} from '../../domain/localDate';
-import type {RunSummary, ShadowSummary} from '../../domain/models';
+import type {RunSummary} from '../../domain/models';
 import type {ScreenProps} from '../../navigation/types';
+import {useCloseWhenDeleted} from '../../navigation/useCloseWhenDeleted';
 import {useRootNavigation} from '../../navigation/useRootNavigation';
 import {ShadowOverview} from './ShadowOverview';
 
 function RaceCard({run}: {run: RunSummary}): ReactNode {
   const navigation = useRootNavigation();
-  const surface = useCardSurface();
-  const units = useUnits();
-  const row = {
-    run,
-    dayText: formatDay(getRunDate(run), useToday()),
-    heading: run.comparison && formatTimeGain(run.comparison.gainedSeconds),
-  };
   return (
-    <Touchable
-      aria-label={describeRun(row, units)}
+    <RunButton
+      run={run}
+      dayText={formatDay(getRunDate(run), useToday())}
+      heading={run.comparison && formatTimeGain(run.comparison.gainedSeconds)}
       onPress={() => navigation.navigate('Result', {runId: run.id})}
-      style={surface}>
-      <RunRow {...row} />
-    </Touchable>
-  );
-}
-
-function DeleteRow({shadow}: {shadow: ShadowSummary}): ReactNode {
-  const navigation = useRootNavigation();
-  const {deleteShadow} = useDeletion();
-
-  async function deleteAndClose(): Promise<void> {
-    if (await deleteShadow(shadow)) {
-      navigation.goBack();
-    }
-  }
-
-  return (
-    <ListGroup>
-      <ActionRow
-        isDestructive
-        icon="trash-can"
-        title="Delete Shadow"
-        onPress={deleteAndClose}
-      />
-    </ListGroup>
+    />
   );
 }
 
@@ -75,13 +46,14 @@ export function ShadowDetailScreen({
   const shadow = useShadow(shadowId);
   const loadedShadow = useShadowRecord(shadowId);
   const races = useRacesByShadow().get(shadowId) ?? [];
+  const {deleteShadow} = useDeletion();
+  useCloseWhenDeleted(!shadow);
 
   function selectShadow(): void {
     updateSettings({selectedShadowId: shadowId});
     navigation.popTo('Tabs', {screen: 'Run'});
   }
 
-  // The Shadow is gone while this screen closes after a deletion.
   if (!shadow) {
     return <Screen />;
   }
@@ -107,7 +79,16 @@ export function ShadowDetailScreen({
             races={races}
           />
         }
-        ListFooterComponent={<DeleteRow shadow={shadow} />}
+        ListFooterComponent={
+          <ListGroup>
+            <ActionRow
+              isDestructive
+              icon="trash-can"
+              title="Delete Shadow"
+              onPress={() => deleteShadow(shadow)}
+            />
+          </ListGroup>
+        }
         ListEmptyComponent={
           <Banner
             tone="info"

@@ -8,8 +8,9 @@ import {
   CHARACTER_PROFILES,
   CharacterAvatar,
 } from '../../components/CharacterAvatar';
+import {getRunMetrics} from '../../components/getRunMetrics';
 import {SectionHeader} from '../../components/Headers';
-import {getRunMetrics, Metric, MetricRow} from '../../components/Metric';
+import {Metric, MetricRow} from '../../components/Metric';
 import {formatRecord, RecentResults} from '../../components/RaceRecord';
 import {FinishedRouteMap} from '../../components/RouteMap';
 import {Fill, Row} from '../../components/Row';

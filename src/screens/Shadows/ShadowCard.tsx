@@ -6,7 +6,8 @@ import {
   CHARACTER_PROFILES,
   CharacterAvatar,
 } from '../../components/CharacterAvatar';
-import {getRunMetrics, MetricRow} from '../../components/Metric';
+import {getRunMetrics} from '../../components/getRunMetrics';
+import {MetricRow} from '../../components/Metric';
 import {RaceRecord, RecentResults} from '../../components/RaceRecord';
 import {RouteThumbnail} from '../../components/RouteThumbnail';
 import {Fill, Row} from '../../components/Row';

@@ -9,7 +9,7 @@ import {
 // Importing this module registers the hooks below for the test file.
 jest.setTimeout(180_000);
 
-export const FROZEN_TIME = '2026-06-10T07:00:00Z';
+const FROZEN_TIME = '2026-06-10T07:00:00Z';
 
 const openedPages: PreviewPage[] = [];
 let browser: Browser;

@@ -5,7 +5,7 @@ import type {RootNavigatorRef} from './types';
 const HOME_ROUTE_NAMES = ['Run', 'ShadowPicker', 'HeadStart', 'RunTarget'];
 
 /** Keeps GPS on while Home is visible, which includes under its sheets. */
-export function followHome(
+export function syncSignalPreview(
   navigator: RootNavigatorRef,
   locationMonitor: LocationMonitor,
 ): Unsubscribe {

@@ -13,7 +13,7 @@ function returnToTabs(navigator: RootNavigatorRef): void {
  * Opens Active run and Result as the recorder's phase changes. A run can end
  * while the phone is locked, so no screen can be relied on to do this.
  */
-export function followRecorder(
+export function syncRouteWithRecorder(
   navigator: RootNavigatorRef,
   recorder: RunRecorder,
 ): Unsubscribe {

@@ -3,24 +3,12 @@ import {StyleSheet} from 'react-native';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Row} from '../../components/Row';
-import {useTasks} from '../../contexts/TasksContext';
 import {useDeletion} from '../../contexts/useDeletion';
-import {usePermissions} from '../../contexts/usePermissions';
-import {useSettings} from '../../contexts/useSettings';
 import type {RunSummary} from '../../domain/models';
-import {createRunPlan} from '../../domain/settings';
-import {useRootNavigation} from '../../navigation/useRootNavigation';
 
 export function DiscardOffer({run}: {run: RunSummary}): ReactNode {
-  const navigation = useRootNavigation();
   const {discardRun} = useDeletion();
   const [isKept, setIsKept] = useState(false);
-
-  async function discardAndClose(): Promise<void> {
-    if (await discardRun(run.id)) {
-      navigation.goBack();
-    }
-  }
 
   return (
     !isKept && (
@@ -34,30 +22,10 @@ export function DiscardOffer({run}: {run: RunSummary}): ReactNode {
           <Button
             variant="destructive"
             label="Discard"
-            onPress={discardAndClose}
+            onPress={() => discardRun(run.id)}
           />
         </Row>
       </Banner>
-    )
-  );
-}
-
-/** After a loss: starts a free run with no countdown and no target. */
-export function KeepRunningButton(): ReactNode {
-  const {recorder} = useTasks();
-  const {blockedAccess} = usePermissions();
-  const plan = createRunPlan({
-    ...useSettings(),
-    selectedShadowId: null,
-    lastEndMode: 'manual',
-  });
-  return (
-    !blockedAccess && (
-      <Button
-        icon="run-fast"
-        label="Keep running"
-        onPress={() => recorder.startRun(plan, {skipCountdown: true})}
-      />
     )
   );
 }
