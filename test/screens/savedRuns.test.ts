@@ -106,7 +106,7 @@ describe('History', () => {
     const eveningRun = buildRunRecord({startedAt: '2026-06-09T18:00:00.000Z'});
     await openHistory({runs: [FAST_RUN, eveningRun]});
 
-    await pressControls('Progress', /^9 June/, /^Fast, Free run, 07:00/);
+    await pressControls('Progress', /^9 June/, /^Fast, Free run, At 07:00/);
 
     expect(screen.getByText('Yesterday, 07:00')).toBeOnTheScreen();
   });

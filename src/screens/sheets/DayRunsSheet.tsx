@@ -19,7 +19,7 @@ export function DayRunsSheet({
         <RunButton
           key={run.id}
           run={run}
-          dayText={format(getRunDate(run), 'HH:mm')}
+          dayText={`At ${format(getRunDate(run), 'HH:mm')}`}
           heading={run.name}
           onPress={() => navigation.replace('Result', {runId: run.id})}
         />
