@@ -35,7 +35,7 @@ const DELETE_ALL_DATA: Confirmation = {
 
 export function useDeletion(): Deletion {
   const confirmAction = useConfirmation();
-  const {repository, recorder} = useTasks();
+  const {repository, recorder, deleteAllData} = useTasks();
 
   return useMemo(() => {
     async function removeAfterConfirmation(
@@ -73,10 +73,7 @@ export function useDeletion(): Deletion {
           () => repository.deleteShadow(shadow.id),
         ),
       deleteAllData: () =>
-        removeAfterConfirmation(DELETE_ALL_DATA, async () => {
-          await repository.deleteAllData();
-          await recorder.prepareRecovery();
-        }),
+        removeAfterConfirmation(DELETE_ALL_DATA, deleteAllData),
     };
-  }, [confirmAction, repository, recorder]);
+  }, [confirmAction, repository, recorder, deleteAllData]);
 }

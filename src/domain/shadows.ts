@@ -25,7 +25,7 @@ export type ShadowIdentity = Pick<
 >;
 
 export type ShadowIneligibility = 'distance' | 'duration';
-export type PaceShadowProblem = ShadowIneligibility | 'tooFast' | 'tooSlow';
+export type PaceShadowViolation = ShadowIneligibility | 'tooFast' | 'tooSlow';
 
 /** The minimum that `run` misses, or null when it can become a Shadow. */
 export function getShadowIneligibility(
@@ -80,10 +80,10 @@ function isInRange(value: number, minimum: number, maximum: number): boolean {
 }
 
 /** The first limit that the values violate, or null when they are valid. */
-export function getPaceShadowProblem(
+export function getPaceShadowViolation(
   totalMeters: number,
   totalSeconds: number,
-): PaceShadowProblem | null {
+): PaceShadowViolation | null {
   if (!isInRange(totalMeters, MIN_SHADOW_METERS, MAX_PACE_SHADOW_METERS)) {
     return 'distance';
   }
@@ -110,17 +110,17 @@ function createPaceSample(t: number, cumMeters: number): Sample {
 
 /**
  * A Shadow with a constant speed and no route. Throws a RangeError when
- * `getPaceShadowProblem` rejects the values.
+ * `getPaceShadowViolation` rejects the values.
  */
 export function createPaceShadow(
   identity: ShadowIdentity,
   totalMeters: number,
   totalSeconds: number,
 ): ShadowRecord {
-  const problem = getPaceShadowProblem(totalMeters, totalSeconds);
-  if (problem) {
+  const violation = getPaceShadowViolation(totalMeters, totalSeconds);
+  if (violation) {
     throw new RangeError(
-      `Invalid pace Shadow (${problem}): totalMeters=${totalMeters}, totalSeconds=${totalSeconds}`,
+      `Invalid pace Shadow (${violation}): totalMeters=${totalMeters}, totalSeconds=${totalSeconds}`,
     );
   }
   const track = [

@@ -26,6 +26,8 @@ export interface AppTasks {
   exportRun(runId: string): Promise<void>;
   /** Reads the permissions and the stored data. Never rejects, and can be repeated. */
   launchApp(): Promise<void>;
+  /** Also withdraws the recovery offer. Rejects only when the deletion fails. */
+  deleteAllData(): Promise<void>;
   dispose(): void;
 }
 
@@ -78,6 +80,10 @@ export function createAppTasks(services: Services): AppTasks {
         // Recovery would have removed what a killed run left on the lock screen.
         await services.progressSurface.clearProgress();
       }
+    },
+    async deleteAllData() {
+      await repository.deleteAllData();
+      await prepareRecovery();
     },
     dispose() {
       unsubscribeFromLifecycle();

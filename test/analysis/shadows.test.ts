@@ -1,7 +1,7 @@
 import {
   createPaceShadow,
   createShadowFromRun,
-  getPaceShadowProblem,
+  getPaceShadowViolation,
   getShadowIneligibility,
 } from '../../src/domain/shadows';
 import {getMetersAtSeconds} from '../../src/domain/track';
@@ -81,9 +81,9 @@ test.each([
   [5000, 6000, null],
   [5000, 6001, 'tooSlow'],
 ])(
-  'getPaceShadowProblem for %d m in %d s is %s',
+  'getPaceShadowViolation for %d m in %d s is %s',
   (meters, seconds, expected) => {
-    expect(getPaceShadowProblem(meters, seconds)).toBe(expected);
+    expect(getPaceShadowViolation(meters, seconds)).toBe(expected);
   },
 );
 

@@ -13,14 +13,14 @@ import {formatDuration, formatTargetDistance} from '../../domain/format';
 import type {Units} from '../../domain/models';
 import {
   createPaceShadow,
-  getPaceShadowProblem,
+  getPaceShadowViolation,
   MAX_PACE_SHADOW_METERS,
   MAX_PACE_SHADOW_SECONDS,
   MAX_PACE_SHADOW_SECONDS_PER_KM,
   MIN_PACE_SHADOW_SECONDS_PER_KM,
   MIN_SHADOW_METERS,
   MIN_SHADOW_SECONDS,
-  type PaceShadowProblem,
+  type PaceShadowViolation,
 } from '../../domain/shadows';
 import {METERS_PER_UNIT} from '../../domain/units';
 import {ShadowForm} from './ShadowForm';
@@ -33,12 +33,15 @@ const WHEEL_OPTIONS = [
 ];
 
 /** The wheels keep distance and time in range, so only the pace can be wrong. */
-function describeProblem(problem: PaceShadowProblem, units: Units): string {
+function describeViolation(
+  violation: PaceShadowViolation,
+  units: Units,
+): string {
   const kmPerUnit = METERS_PER_UNIT[units] / METERS_PER_UNIT.km;
   // Rounded towards the valid range, so that the named pace is accepted.
   const minSeconds = Math.ceil(MIN_PACE_SHADOW_SECONDS_PER_KM * kmPerUnit);
   const maxSeconds = Math.floor(MAX_PACE_SHADOW_SECONDS_PER_KM * kmPerUnit);
-  return problem === 'tooFast'
+  return violation === 'tooFast'
     ? `Too fast. Choose a pace of ${formatDuration(minSeconds)} /${units} or slower.`
     : `Too slow. Choose a pace of ${formatDuration(maxSeconds)} /${units} or faster.`;
 }
@@ -48,7 +51,7 @@ export function CreatePaceShadowScreen(): ReactNode {
   const [meters, setMeters] = useState(DEFAULT_METERS);
   const [seconds, setSeconds] = useState(DEFAULT_SECONDS);
   const [visibleWheels, setVisibleWheels] = useState('time');
-  const problem = getPaceShadowProblem(meters, seconds);
+  const violation = getPaceShadowViolation(meters, seconds);
   const distanceText = `${Number(formatTargetDistance(meters, units))} ${units}`;
 
   return (
@@ -56,15 +59,17 @@ export function CreatePaceShadowScreen(): ReactNode {
       title="Pace Shadow"
       defaultName={`${distanceText} in ${formatDuration(seconds)}`}
       createShadow={
-        problem ? null : identity => createPaceShadow(identity, meters, seconds)
+        violation
+          ? null
+          : identity => createPaceShadow(identity, meters, seconds)
       }>
       <GroupLabel>Time to beat</GroupLabel>
       <Card style={styles.card}>
         <MetricRow size={30} metrics={getRunMetrics(meters, seconds, units)} />
-        {problem && (
+        {violation && (
           <FieldError
             align="center"
-            message={describeProblem(problem, units)}
+            message={describeViolation(violation, units)}
           />
         )}
         <Divider />
