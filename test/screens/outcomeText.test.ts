@@ -56,12 +56,12 @@ test.each([
   );
 });
 
-test('a slower time says that the head start is left out', () => {
+test('a slower time names the head start', () => {
   const comparison = {...COMPARISON, gainedSeconds: -3};
 
   expect(getText({comparison, shadowDelaySeconds: 5}).details).toEqual([
     '3 s slower over 1.00 km',
-    'Times leave out your 5 s head start',
+    'Your Shadow started 5 s after you',
   ]);
 });
 

@@ -14,6 +14,7 @@ import {ProgressRing} from '../../components/ProgressRing';
 import {Screen} from '../../components/Screen';
 import {useAnimatedNumber} from '../../components/useAnimatedNumber';
 import {useTasks} from '../../contexts/TasksContext';
+import {usePermissions} from '../../contexts/usePermissions';
 import type {ShadowSummary} from '../../domain/models';
 import {COUNTDOWN_SECONDS} from '../../domain/runStatus';
 import {layout} from '../../theme/layout';
@@ -30,6 +31,7 @@ export function Countdown({
   shadow,
 }: CountdownProps): ReactNode {
   const {recorder} = useTasks();
+  const {access} = usePermissions();
   const progress = useAnimatedNumber(remainingSeconds / COUNTDOWN_SECONDS, 400);
   const scale = useSharedValue(1);
   const digitStyle = useAnimatedStyle(() => ({
@@ -84,7 +86,9 @@ export function Countdown({
           color="secondaryText"
           align="center"
           maxFontSizeMultiplier={1.3}>
-          You can lock your phone now.
+          {access === 'always'
+            ? 'You can lock your phone now.'
+            : 'Go on the last tone.'}
         </AppText>
       </View>
     </Screen>

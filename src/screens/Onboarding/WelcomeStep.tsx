@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Gradient} from '../../components/Gradient';
@@ -8,8 +8,10 @@ import {IconBadge} from '../../components/IconBadge';
 import {RaceIllustration} from '../../components/illustrations/RaceIllustration';
 import {Fill, Row} from '../../components/Row';
 import {ScrollScreen} from '../../components/Screen';
-import {useIsCompactWindow} from '../../components/screenLayout';
 import {layout} from '../../theme/layout';
+
+const MIN_HERO_HEIGHT = 180;
+const HEIGHT_WITHOUT_HERO = 590;
 
 const STEPS: {icon: IconName; title: string; detail: string}[] = [
   {
@@ -30,7 +32,10 @@ const STEPS: {icon: IconName; title: string; detail: string}[] = [
 ];
 
 export function WelcomeStep({onContinue}: {onContinue(): void}): ReactNode {
-  const heroHeight = useIsCompactWindow() ? 180 : 250;
+  const heroHeight = Math.max(
+    MIN_HERO_HEIGHT,
+    useWindowDimensions().height - HEIGHT_WITHOUT_HERO,
+  );
   return (
     <ScrollScreen
       footer={

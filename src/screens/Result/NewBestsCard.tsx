@@ -5,6 +5,7 @@ import {Card} from '../../components/Card';
 import {Icon} from '../../components/Icon';
 import {Metric} from '../../components/Metric';
 import {Fill, Row} from '../../components/Row';
+import {useIsCompactWindow} from '../../components/screenLayout';
 import {useRuns} from '../../contexts/useRuns';
 import {useRepositoryState} from '../../contexts/useTaskState';
 import {getNewBests} from '../../domain/analysis/personalBests';
@@ -12,6 +13,7 @@ import {formatRoundedDuration} from '../../domain/format';
 import type {RunSummary} from '../../domain/models';
 
 export function NewBestsCard({run}: {run: RunSummary}): ReactNode {
+  const isCompact = useIsCompactWindow();
   const runs = useRuns();
   const isLoadingRuns = useRepositoryState(state => state.isLoadingRuns);
   const newBests = useMemo(() => getNewBests(runs, run), [runs, run]);
@@ -40,6 +42,8 @@ export function NewBestsCard({run}: {run: RunSummary}): ReactNode {
       </Card>
     );
   }
+  const fillsTwoColumns = newBests.length === 2 || newBests.length === 4;
+  const columnCount = isCompact || fillsTwoColumns ? 2 : 3;
   return (
     <Card accessible style={styles.card}>
       <Row gap={10}>
@@ -48,7 +52,9 @@ export function NewBestsCard({run}: {run: RunSummary}): ReactNode {
       </Row>
       <Row gap={0} style={styles.bests}>
         {newBests.map(best => (
-          <View key={best.distance.key} style={styles.best}>
+          <View
+            key={best.distance.key}
+            style={{width: `${Math.floor(100 / columnCount)}%`}}>
             <Metric
               label={best.distance.label}
               value={formatRoundedDuration(best.seconds)}
@@ -64,5 +70,4 @@ export function NewBestsCard({run}: {run: RunSummary}): ReactNode {
 const styles = StyleSheet.create({
   card: {paddingVertical: 10, gap: 6},
   bests: {flexWrap: 'wrap', rowGap: 8},
-  best: {flexGrow: 1, minWidth: '33%'},
 });

@@ -38,7 +38,7 @@ function describeHeadStart({
 }: RunSummary): string[] {
   const isSlower = comparison !== null && comparison.gainedSeconds <= -0.5;
   return isSlower && shadowDelaySeconds > 0
-    ? [`Times leave out your ${formatHeadStart(shadowDelaySeconds)} head start`]
+    ? [`Your Shadow started ${formatHeadStart(shadowDelaySeconds)} after you`]
     : [];
 }
 
