@@ -107,7 +107,7 @@ async function replaceOutputFiles(directory: string): Promise<void> {
   }
 }
 
-async function main(): Promise<void> {
+async function generateAudioFiles(): Promise<void> {
   assertProgramsInstalled();
   const directory = await mkdtemp(path.join(tmpdir(), 'yesterpace-audio-'));
   try {
@@ -120,7 +120,7 @@ async function main(): Promise<void> {
   }
 }
 
-main().catch((error: Error) => {
+generateAudioFiles().catch((error: Error) => {
   console.error(error.message);
   process.exitCode = 1;
 });

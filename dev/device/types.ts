@@ -29,7 +29,7 @@ export interface Controls {
   areWritesFailing: boolean;
 }
 
-export interface AudioLogEntry {
+interface AudioLogEntry {
   id: number;
   wallTimeMs: number;
   /** The file name or the spoken text. */

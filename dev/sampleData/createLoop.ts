@@ -17,13 +17,13 @@ interface Vertex {
 /** A closed curve around (0, 0): an ellipse with seeded lobes and bends. */
 function createOutline(seed: number): Vertex[] {
   const random = createRandom(seed);
-  const aspectRatio = random.nextUniform(1, 1.3);
-  const startRadians = random.nextUniform(0, FULL_TURN_RADIANS);
-  const shearPhase = random.nextUniform(0, FULL_TURN_RADIANS);
+  const aspectRatio = random.generateUniform(1, 1.3);
+  const startRadians = random.generateUniform(0, FULL_TURN_RADIANS);
+  const shearPhase = random.generateUniform(0, FULL_TURN_RADIANS);
   const harmonics = HARMONIC_AMPLITUDES.map((maxAmplitude, index) => ({
     lobeCount: index + 2,
-    amplitude: maxAmplitude * random.nextUniform(0.25, 1),
-    phase: random.nextUniform(0, FULL_TURN_RADIANS),
+    amplitude: maxAmplitude * random.generateUniform(0.25, 1),
+    phase: random.generateUniform(0, FULL_TURN_RADIANS),
   }));
   return Array.from({length: VERTEX_COUNT + 1}, (_, index) => {
     const angle = startRadians - (FULL_TURN_RADIANS * index) / VERTEX_COUNT;

@@ -23,7 +23,11 @@ export function createPaceCurve(
     // A whole number of cycles leaves the total time unchanged.
     const cycleCount = Math.ceil(totalSeconds / periodSeconds);
     const frequency = (2 * Math.PI * cycleCount) / totalSeconds;
-    return {frequency, amplitude, phase: random.nextUniform(0, 2 * Math.PI)};
+    return {
+      frequency,
+      amplitude,
+      phase: random.generateUniform(0, 2 * Math.PI),
+    };
   });
   return seconds => {
     let evenPaceSeconds = seconds;

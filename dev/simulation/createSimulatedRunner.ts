@@ -32,7 +32,7 @@ export function createSimulatedRunner({
 }: SimulatedRunnerOptions): SimulatedRunner {
   const routeRandom = createRandom(seed);
   const noiseRandom = createRandom(
-    Math.floor(routeRandom.nextUniform(0, 2 ** 32)),
+    Math.floor(routeRandom.generateUniform(0, 2 ** 32)),
   );
   const metersPerLongitudeDegree =
     METERS_PER_DEGREE * Math.cos(origin.lat * RADIANS_PER_DEGREE);
@@ -43,8 +43,8 @@ export function createSimulatedRunner({
   let eastMeters = 0;
   let northMeters = 0;
   let speed = 0;
-  let headingRadians = routeRandom.nextUniform(0, 2 * Math.PI);
-  let legMeters = routeRandom.nextUniform(MIN_LEG_METERS, MAX_LEG_METERS);
+  let headingRadians = routeRandom.generateUniform(0, 2 * Math.PI);
+  let legMeters = routeRandom.generateUniform(MIN_LEG_METERS, MAX_LEG_METERS);
 
   function moveStraight(meters: number): void {
     eastMeters += meters * Math.sin(headingRadians);
@@ -57,11 +57,11 @@ export function createSimulatedRunner({
     while (remainingMeters > legMeters) {
       remainingMeters -= legMeters;
       moveStraight(legMeters);
-      headingRadians += routeRandom.nextUniform(
+      headingRadians += routeRandom.generateUniform(
         -MAX_TURN_RADIANS,
         MAX_TURN_RADIANS,
       );
-      legMeters = routeRandom.nextUniform(MIN_LEG_METERS, MAX_LEG_METERS);
+      legMeters = routeRandom.generateUniform(MIN_LEG_METERS, MAX_LEG_METERS);
     }
     moveStraight(remainingMeters);
   }
@@ -84,10 +84,10 @@ export function createSimulatedRunner({
     readFix(timestamp) {
       const eastErrorMeters =
         eastNoise.filteredPositionMeters +
-        noiseRandom.nextGaussian(profile.whiteSigmaMeters);
+        noiseRandom.generateGaussian(profile.whiteSigmaMeters);
       const northErrorMeters =
         northNoise.filteredPositionMeters +
-        noiseRandom.nextGaussian(profile.whiteSigmaMeters);
+        noiseRandom.generateGaussian(profile.whiteSigmaMeters);
       return {
         timestamp,
         latitude:

@@ -55,11 +55,11 @@ export function createAxisNoise(
   profile: NoiseProfile,
   random: Random,
 ): AxisNoise {
-  const positionMeters = random.nextGaussian(profile.positionSigmaMeters);
+  const positionMeters = random.generateGaussian(profile.positionSigmaMeters);
   return {
     positionMeters,
     filteredPositionMeters: positionMeters,
-    velocityMetersPerSecond: random.nextGaussian(
+    velocityMetersPerSecond: random.generateGaussian(
       profile.speedSigmaMetersPerSecond,
     ),
   };
@@ -73,7 +73,9 @@ function advanceGaussMarkov(
   random: Random,
 ): number {
   const decay = Math.exp(-secondsOverTau);
-  return value * decay + random.nextGaussian(sigma * Math.sqrt(1 - decay ** 2));
+  return (
+    value * decay + random.generateGaussian(sigma * Math.sqrt(1 - decay ** 2))
+  );
 }
 
 /** `seconds` must be greater than 0. */

@@ -1,8 +1,8 @@
 export interface Random {
   /** Uniform in [min, max). */
-  nextUniform(min: number, max: number): number;
+  generateUniform(min: number, max: number): number;
   /** Normal with mean 0. */
-  nextGaussian(standardDeviation: number): number;
+  generateGaussian(standardDeviation: number): number;
 }
 
 /** A deterministic generator (Mulberry32). `seed` is a 32-bit integer. */
@@ -10,7 +10,7 @@ export function createRandom(seed: number): Random {
   let state = seed;
 
   /* eslint-disable no-bitwise -- the algorithm is defined on 32-bit words */
-  function nextFraction(): number {
+  function generateFraction(): number {
     state = (state + 0x6d2b79f5) | 0;
     let hash = Math.imul(state ^ (state >>> 15), state | 1);
     hash ^= hash + Math.imul(hash ^ (hash >>> 7), hash | 61);
@@ -19,11 +19,11 @@ export function createRandom(seed: number): Random {
   /* eslint-enable no-bitwise */
 
   return {
-    nextUniform: (min, max) => min + (max - min) * nextFraction(),
+    generateUniform: (min, max) => min + (max - min) * generateFraction(),
     // Box–Muller transform
-    nextGaussian: standardDeviation =>
+    generateGaussian: standardDeviation =>
       standardDeviation *
-      Math.sqrt(-2 * Math.log(1 - nextFraction())) *
-      Math.cos(2 * Math.PI * nextFraction()),
+      Math.sqrt(-2 * Math.log(1 - generateFraction())) *
+      Math.cos(2 * Math.PI * generateFraction()),
   };
 }

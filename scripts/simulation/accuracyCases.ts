@@ -197,7 +197,7 @@ export function measureCase(
   const random = createRandom(seed);
   const values = Array.from({length: trialCount}, () =>
     accuracyCase.runTrial(() => ({
-      seed: Math.floor(random.nextUniform(0, 2 ** 32)),
+      seed: Math.floor(random.generateUniform(0, 2 ** 32)),
       noiseProfile: NOISE_PROFILES[profileName],
     })),
   );

@@ -16,7 +16,7 @@ import {
 } from './storedSettings';
 import {isNewer} from './timestamps';
 
-export interface ShadowBackup extends ShadowTally {
+interface ShadowBackup extends ShadowTally {
   track: Sample[];
 }
 

@@ -2,7 +2,7 @@ import type {AudioOutput, Clock} from '../../src/services/types';
 
 const SOUND_DURATION_MS = 1000;
 
-export interface AudioPlay {
+interface AudioPlay {
   kind: 'file' | 'speech';
   /** The file name or the spoken text. */
   content: string;

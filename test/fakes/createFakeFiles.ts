@@ -10,7 +10,7 @@ export interface FakePickedFile extends PickedFile {
   isCopyDeleted: boolean;
 }
 
-export interface ExportedFile {
+interface ExportedFile {
   name: string;
   text: string;
   isShared: boolean;

@@ -1,6 +1,6 @@
 import type {KeyValueStore} from '../../src/services/types';
 
-export interface KeyValueCall {
+interface KeyValueCall {
   method: keyof KeyValueStore;
   /** Empty for `getAllKeys`. */
   keys: string[];
@@ -9,7 +9,7 @@ export interface KeyValueCall {
 }
 
 /** Runs before a call takes effect. Throw to fail it; never resolve to hang it. */
-export type KeyValueInterceptor = (call: KeyValueCall) => void | Promise<void>;
+type KeyValueInterceptor = (call: KeyValueCall) => void | Promise<void>;
 
 export interface MemoryKeyValueStore extends KeyValueStore {
   entries: Map<string, string>;

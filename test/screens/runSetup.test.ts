@@ -9,6 +9,7 @@ import {
   selectWheelOption,
 } from '../app/actions';
 import {renderApp} from '../app/renderApp';
+import {createFakePermissions} from '../fakes/createFakePermissions';
 
 async function openTargetSheet(settings: Partial<Settings>) {
   await renderApp({settings});
@@ -109,6 +110,19 @@ test('a double tap on Start runs one countdown', async () => {
     'tone-countdown.wav',
     'tone-countdown.wav',
   ]);
+});
+
+test.each([
+  ['always', 'You can lock your phone now.'],
+  ['whileUsing', 'Go on the last tone.'],
+] as const)('with %s access the countdown reads "%s"', async (access, hint) => {
+  const permissions = createFakePermissions();
+  permissions.setLocationAccess(access);
+  await renderApp({services: {permissions}});
+
+  await pressControls('Start run');
+
+  expect(screen.getByText(hint)).toBeOnTheScreen();
 });
 
 test('cancelling the countdown returns to Home and starts no run', async () => {

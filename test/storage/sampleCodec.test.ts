@@ -25,11 +25,11 @@ test('encodes an hour of noisy fixes in under 55,000 bytes', () => {
     runner.advanceRunner(1, 3);
     const fix = runner.readFix(0);
     return {
-      t: index + random.nextUniform(0, 0.1),
-      cumMeters: index * 3 + random.nextUniform(0, 3),
+      t: index + random.generateUniform(0, 0.1),
+      cumMeters: index * 3 + random.generateUniform(0, 3),
       lat: fix.latitude,
       lon: fix.longitude,
-      accuracy: random.nextUniform(3, 30),
+      accuracy: random.generateUniform(3, 30),
       segmentIndex: 0,
     };
   });
